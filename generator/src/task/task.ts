@@ -1,0 +1,12 @@
+/**
+ * A computation that yields between steps, so that its caller can keep the JS thread responsive
+ * or cancel it. A step may yield the completed fraction of the task, from 0 to 1.
+ */
+export type Task<Result> = Generator<number | void, Result, void>;
+
+/** Runs `task` to completion without pausing. */
+export function runTask<Result>(task: Task<Result>): Result {
+  let step = task.next();
+  while (!step.done) step = task.next();
+  return step.value;
+}

@@ -1,0 +1,178 @@
+import { ID_TOKEN_LIFETIME_SECONDS, type Session, type User, userSchema } from '@label-designer/api/auth';
+import { ApiError, hasErrorCode } from '@label-designer/api/errors';
+import { type } from 'arktype';
+import { action, computed, makeObservable, observableRef } from 'mobx';
+
+import type { AuthClient } from '../../services/AuthClient';
+import type { KeyValueStore } from '../../services/KeyValueStore';
+import type { TokenStore } from '../../services/TokenStore';
+
+const USER_KEY = 'session.v1.user';
+/** An ID token is replaced a minute early, so that an upload does not start with one about to expire. */
+const ID_TOKEN_REUSE_MS = (ID_TOKEN_LIFETIME_SECONDS - 60) * 1000;
+
+const storedUserSchema = type('string.json.parse').to(userSchema);
+
+interface SessionDependencies {
+  authClient: AuthClient;
+  tokenStore: TokenStore;
+  keyValueStore: KeyValueStore;
+}
+
+/** The state of one sign-in. Its identity tells a late response whether its sign-in is still current. */
+interface SignIn {
+  readonly user: User;
+  idToken?: { value: string; receivedTime: number };
+  pendingRefresh?: Promise<string>;
+}
+
+export interface SessionExpiry {
+  email: string;
+  isAccountDeleted: boolean;
+}
+
+export class SessionStore {
+  /** Set when the server ends the session, until the next sign-in or `dismissExpiry`. */
+  expiry: SessionExpiry | null = null;
+  private currentSignIn: SignIn | null = null;
+
+  constructor(private readonly dependencies: SessionDependencies) {
+    const storedUser = storedUserSchema(dependencies.keyValueStore.getString(USER_KEY));
+    if (!(storedUser instanceof type.errors)) this.currentSignIn = { user: storedUser };
+    makeObservable<this, 'currentSignIn' | 'setState'>(this, {
+      expiry: observableRef,
+      currentSignIn: observableRef,
+      user: computed,
+      setState: action,
+      dismissExpiry: action,
+    });
+  }
+
+  get user(): User | null {
+    return this.currentSignIn?.user ?? null;
+  }
+
+  /** Rejects, and leaves the user a guest, if the session cannot be stored on the device. */
+  async signIn({ userId, email, idToken, refreshToken }: Session): Promise<void> {
+    const user = { userId, email };
+    await this.dependencies.tokenStore.setRefreshToken(refreshToken);
+    this.dependencies.keyValueStore.setString(USER_KEY, JSON.stringify(user));
+    this.setState({ user, idToken: { value: idToken, receivedTime: Date.now() } }, null);
+  }
+
+  /** Takes effect on the device at once. The server is told if it can be reached. */
+  async signOut(): Promise<void> {
+    const { authClient, tokenStore } = this.dependencies;
+    const refreshTokenRead = tokenStore.getRefreshToken().catch(() => null);
+    this.forgetUser(null);
+    const refreshToken = await refreshTokenRead;
+    if (refreshToken === null) return;
+    authClient.logOut(refreshToken).catch(() => undefined);
+    // Without the stored user, a refresh token that could not be removed is never read again.
+    await tokenStore.removeRefreshToken().catch(() => undefined);
+  }
+
+  /** Deletes the account on the server, then signs out. */
+  async deleteAccount(): Promise<void> {
+    if (!this.user) throw createSignedOutError();
+    try {
+      await this.authorize(this.user.userId, (idToken) =>
+        this.dependencies.authClient.deleteAccount(idToken),
+      );
+    } catch (error) {
+      if (!hasErrorCode(error, 'account_deleted')) throw error;
+    }
+    await this.signOut();
+  }
+
+  dismissExpiry(): void {
+    this.expiry = null;
+  }
+
+  /**
+   * Runs `request` with an ID token of `userId`, and once more with a new token if the server refuses it.
+   * Rejects with `signed_out` if that user is not signed in, or if the server ends the session, and with
+   * `account_deleted` if the account no longer exists.
+   */
+  async authorize<Result>(userId: string, request: (idToken: string) => Promise<Result>): Promise<Result> {
+    const signIn = this.currentSignIn;
+    if (signIn?.user.userId !== userId) throw createSignedOutError();
+
+    const idToken = await this.getIdToken(signIn);
+    try {
+      return await request(idToken);
+    } catch (error) {
+      if (!isRejection(error)) throw error;
+    }
+
+    if (signIn.idToken?.value === idToken) signIn.idToken = undefined;
+    const refreshedIdToken = await this.getIdToken(signIn);
+    try {
+      return await request(refreshedIdToken);
+    } catch (error) {
+      throw isRejection(error) ? this.expireSignIn(signIn, error) : error;
+    }
+  }
+
+  private async getIdToken(signIn: SignIn): Promise<string> {
+    this.assertCurrent(signIn);
+    // The age of the token, unlike its `expiresAt`, does not depend on the phone's clock being right.
+    if (signIn.idToken && Date.now() - signIn.idToken.receivedTime < ID_TOKEN_REUSE_MS) {
+      return signIn.idToken.value;
+    }
+    signIn.pendingRefresh ??= this.refreshIdToken(signIn).finally(() => (signIn.pendingRefresh = undefined));
+    return signIn.pendingRefresh;
+  }
+
+  private async refreshIdToken(signIn: SignIn): Promise<string> {
+    const { authClient, tokenStore } = this.dependencies;
+    // Read on every refresh, because another browser tab may have rotated the token.
+    const refreshToken = await tokenStore.getRefreshToken();
+    this.assertCurrent(signIn);
+    if (refreshToken === null) throw this.expireSignIn(signIn);
+
+    const session = await authClient.refreshSession(refreshToken).catch((error: unknown) => {
+      throw isRejection(error) ? this.expireSignIn(signIn, error) : error;
+    });
+    this.assertCurrent(signIn);
+    if (session.userId !== signIn.user.userId) {
+      // Another browser tab signed in as someone else. The stored session is that tab's, so it stays.
+      this.setState(null, { email: signIn.user.email, isAccountDeleted: false });
+      throw createSignedOutError();
+    }
+
+    await tokenStore.setRefreshToken(session.refreshToken);
+    this.assertCurrent(signIn);
+    signIn.idToken = { value: session.idToken, receivedTime: Date.now() };
+    return session.idToken;
+  }
+
+  /** Ends `signIn` after the server's `rejection`. Returns the error for the requests that it interrupts. */
+  private expireSignIn(signIn: SignIn, rejection?: unknown): unknown {
+    const isAccountDeleted = hasErrorCode(rejection, 'account_deleted');
+    if (signIn === this.currentSignIn) this.forgetUser({ email: signIn.user.email, isAccountDeleted });
+    return isAccountDeleted ? rejection : createSignedOutError();
+  }
+
+  private forgetUser(expiry: SessionExpiry | null): void {
+    this.dependencies.keyValueStore.remove(USER_KEY);
+    this.setState(null, expiry);
+  }
+
+  private assertCurrent(signIn: SignIn): void {
+    if (signIn !== this.currentSignIn) throw createSignedOutError();
+  }
+
+  private setState(signIn: SignIn | null, expiry: SessionExpiry | null): void {
+    this.currentSignIn = signIn;
+    this.expiry = expiry;
+  }
+}
+
+function isRejection(error: unknown): boolean {
+  return hasErrorCode(error, 'unauthorized', 'forbidden', 'account_deleted');
+}
+
+function createSignedOutError(): ApiError {
+  return new ApiError('signed_out', 'The user who began this request is not signed in');
+}

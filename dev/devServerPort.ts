@@ -1,0 +1,1 @@
+export const DEFAULT_DEV_SERVER_PORT = 3000;

@@ -10,3 +10,15 @@ export function runTask<Result>(task: Task<Result>): Result {
   while (!step.done) step = task.next();
   return step.value;
 }
+
+/** Calls `processRange` for consecutive ranges of `itemCount` items, and yields between the calls. */
+export function* runInSteps(
+  itemCount: number,
+  itemsPerStep: number,
+  processRange: (start: number, end: number) => void,
+): Task<void> {
+  for (let start = 0; start < itemCount; start += itemsPerStep) {
+    if (start > 0) yield;
+    processRange(start, Math.min(start + itemsPerStep, itemCount));
+  }
+}

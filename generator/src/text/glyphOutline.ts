@@ -1,0 +1,84 @@
+import type { PathCommand } from 'fontkit/core';
+import { type Bounds, computeBounds, type Point } from '../geometry/region';
+import { computeConvexHull } from './convexHull';
+import { countChords, type Curve, evaluateCurve, reverseCurve } from './curve';
+
+/** The distance by which a hull may exceed the true one, in capital heights. */
+const HULL_TOLERANCE = 0.005;
+
+/** The shape of a glyph at any size, in capital heights, with the origin on the baseline. */
+export interface GlyphOutline {
+  /** Unique among the glyphs of all fonts. */
+  key: string;
+  /** Outer contours are counter-clockwise. Contours may overlap, and fill by the non-zero rule. */
+  contours: Curve[][];
+  /** A counter-clockwise convex polygon that contains the glyph. */
+  hull: Point[];
+  bounds: Bounds;
+}
+
+/** Converts the path of a TrueType glyph. Returns `null` if it has no ink, like a space. */
+export function createGlyphOutline(
+  key: string,
+  commands: PathCommand[],
+  convertPoint: (x: number, y: number) => Point,
+): GlyphOutline | null {
+  const contours = orientContours(readContours(commands, convertPoint));
+  if (contours.length === 0) return null;
+  const hull = computeConvexHull(contours.flat().flatMap(listEnclosingPoints));
+  return { key, contours, hull, bounds: computeBounds([hull]) };
+}
+
+function readContours(commands: PathCommand[], convertPoint: (x: number, y: number) => Point): Curve[][] {
+  const contours: Curve[][] = [];
+  let curves: Curve[] = [];
+  let pen: Point = { x: 0, y: 0 };
+  const addCurve = (control: Point, end: Point) => {
+    curves.push({ start: pen, control, end });
+    pen = end;
+  };
+
+  for (const { command, args } of commands) {
+    switch (command) {
+      case 'moveTo':
+        pen = convertPoint(args[0], args[1]);
+        break;
+      case 'lineTo':
+        addCurve(pen, convertPoint(args[0], args[1]));
+        break;
+      case 'quadraticCurveTo':
+        addCurve(convertPoint(args[0], args[1]), convertPoint(args[2], args[3]));
+        break;
+      case 'closePath':
+        // Some fonts mark anchors with contours of one point.
+        if (curves.length >= 2) {
+          addCurve(pen, curves[0].start);
+          contours.push(curves);
+        }
+        curves = [];
+        break;
+      case 'bezierCurveTo':
+        throw new Error('commands has a cubic curve; only TrueType outlines are supported');
+    }
+  }
+  return contours;
+}
+
+/** TrueType winds outer contours clockwise, but a mirrored composite glyph winds the other way. */
+function orientContours(contours: Curve[][]): Curve[][] {
+  let signedArea = 0;
+  for (const { start, control, end } of contours.flat()) {
+    signedArea += start.x * control.y - control.x * start.y + control.x * end.y - end.x * control.y;
+  }
+  return signedArea > 0 ? contours : contours.map((curves) => curves.map(reverseCurve).reverse());
+}
+
+/** Returns the end points of `curve` and the control points of its parts, whose hull contains it. */
+function listEnclosingPoints(curve: Curve): Point[] {
+  const partCount = countChords(curve, HULL_TOLERANCE);
+  const points = [curve.start];
+  for (let index = 0; index < partCount; index++) {
+    points.push(evaluateCurve(curve, index / partCount, (index + 1) / partCount));
+  }
+  return points;
+}

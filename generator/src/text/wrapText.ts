@@ -1,0 +1,101 @@
+import { GRID_UNITS_PER_MM } from '../geometry/grid';
+import type { FontLibrary } from './FontLibrary';
+import { getLineScale, type TextStyle } from './layoutText';
+
+/** Finds the narrowest wrapping to within 1/4096 of the unwrapped width. */
+const BISECTION_STEP_COUNT = 12;
+
+/** Each word is shaped once, however many wrappings are tried. */
+interface Word {
+  text: string;
+  /** In capital heights. */
+  advance: number;
+  letterCount: number;
+}
+
+interface MeasuredText {
+  paragraphs: Word[][];
+  spaceAdvance: number;
+}
+
+/** Breaks the lines of `text` at spaces to keep them within `maxWidth` grid units. A longer word stays whole. */
+export function wrapText(text: string, style: TextStyle, maxWidth: number, fonts: FontLibrary): string {
+  return breakLines(measureText(text, style, fonts), style, maxWidth).join('\n');
+}
+
+/** Returns `text` itself, then its narrowest wrapping for each greater line count up to `maxLineCount`. */
+export function listWrappings(
+  text: string,
+  style: TextStyle,
+  maxLineCount: number,
+  fonts: FontLibrary,
+): string[] {
+  const measuredText = measureText(text, style, fonts);
+  const { paragraphs, spaceAdvance } = measuredText;
+  const wordWidths = paragraphs.flat().map((word) => measureWord(word, spaceAdvance, 0, style));
+  const totalWidth = wordWidths.reduce((total, width) => total + Math.abs(width), 0);
+
+  const wrappings = [text];
+  for (let lineCount = paragraphs.length + 1; lineCount <= maxLineCount; lineCount++) {
+    let tooNarrowWidth = 0;
+    let sufficientWidth = totalWidth;
+    for (let step = 0; step < BISECTION_STEP_COUNT; step++) {
+      const width = (tooNarrowWidth + sufficientWidth) / 2;
+      if (breakLines(measuredText, style, width).length <= lineCount) sufficientWidth = width;
+      else tooNarrowWidth = width;
+    }
+    const lines = breakLines(measuredText, style, sufficientWidth);
+    if (lines.length === lineCount) wrappings.push(lines.join('\n'));
+  }
+  return wrappings;
+}
+
+function measureText(text: string, style: TextStyle, fonts: FontLibrary): MeasuredText {
+  const paragraphs = text.split('\n').map((line) => line.trim().split(' '));
+  const shapedWords = fonts.shapeText(
+    paragraphs.flat().join('\n'),
+    style.fontId,
+    style.letterSpacingMm !== 0,
+  );
+  let wordIndex = 0;
+  return {
+    paragraphs: paragraphs.map((words) =>
+      words.map((word) => {
+        const { advance, letterCount } = shapedWords[wordIndex++];
+        return { text: word, advance, letterCount };
+      }),
+    ),
+    spaceAdvance: fonts.measureSpace(style.fontId),
+  };
+}
+
+/** Returns the width of `word` and one space, in grid units, on the line at `lineIndex`. */
+function measureWord(word: Word, spaceAdvance: number, lineIndex: number, style: TextStyle): number {
+  const spacing = (word.letterCount + 1) * style.letterSpacingMm * GRID_UNITS_PER_MM;
+  return (word.advance + spaceAdvance) * getLineScale(lineIndex, style) + spacing;
+}
+
+function breakLines(
+  { paragraphs, spaceAdvance }: MeasuredText,
+  style: TextStyle,
+  maxWidth: number,
+): string[] {
+  const lines: string[] = [];
+  for (const words of paragraphs) {
+    let lineWords: string[] = [];
+    let lineWidth = 0;
+    for (const word of words) {
+      // Consecutive spaces give empty words, which stay at the end of their line.
+      const canBreak = lineWords.length > 0 && word.text !== '';
+      if (canBreak && lineWidth + measureWord(word, 0, lines.length, style) > maxWidth) {
+        lines.push(lineWords.join(' '));
+        lineWords = [];
+        lineWidth = 0;
+      }
+      lineWords.push(word.text);
+      lineWidth += measureWord(word, spaceAdvance, lines.length, style);
+    }
+    lines.push(lineWords.join(' '));
+  }
+  return lines;
+}

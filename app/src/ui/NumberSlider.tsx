@@ -1,0 +1,85 @@
+import Slider from '@react-native-community/slider';
+import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { roundDecimal } from './decimal';
+import { NumberField, type NumberFieldProps } from './NumberField';
+import { Text } from './Text';
+import { DISABLED_OPACITY, MIN_TOUCH_SIZE, SPACING, useTheme, type Tone } from './theme';
+
+interface NumberSliderProps extends NumberFieldProps {
+  step: number;
+  tone?: Tone;
+}
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** Below this window width, in units of the text size, the label moves above the slider. */
+const MIN_INLINE_WIDTH = 350;
+
+/** A slider beside a typed number. `onChangeEnd` follows the last `onChange` of a drag or of typing. */
+export function NumberSlider({ step, tone = 'accent', ...fieldProps }: NumberSliderProps) {
+  const { label, value, min, max, unit = '', disabled, onChange, onChangeEnd } = fieldProps;
+  const { colors, tones } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isInline = width / fontScale >= MIN_INLINE_WIDTH;
+  const clampToRange = (number: number) => roundDecimal(Math.min(max, Math.max(min, number)));
+
+  function adjustValue(actionName: string) {
+    if (disabled) return;
+    onChange(clampToRange(value + (actionName === 'increment' ? step : -step)));
+    onChangeEnd?.();
+  }
+
+  return (
+    <View style={styles.row}>
+      <Text
+        aria-hidden
+        color={disabled ? 'secondary' : 'text'}
+        style={isInline ? styles.label : styles.labelAbove}
+      >
+        {label}
+      </Text>
+      {/* The native slider speaks a percentage, so this view gives screen readers the value and its unit. */}
+      <View
+        accessible
+        role="slider"
+        aria-label={label}
+        aria-disabled={disabled}
+        aria-valuetext={`${roundDecimal(value)} ${unit}`.trim()}
+        aria-valuenow={Platform.OS === 'web' ? value : undefined}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={(event) => adjustValue(event.nativeEvent.actionName)}
+        style={[styles.track, disabled && styles.disabled]}
+      >
+        <View aria-hidden>
+          <Slider
+            testID={`${label} slider`}
+            value={clampToRange(value)}
+            minimumValue={min}
+            maximumValue={max}
+            step={step}
+            disabled={disabled}
+            tapToSeek
+            onSlidingStart={() => Keyboard.dismiss()}
+            onValueChange={(number) => onChange(clampToRange(number))}
+            onSlidingComplete={() => onChangeEnd?.()}
+            minimumTrackTintColor={tones[tone].label}
+            maximumTrackTintColor={colors.divider}
+            thumbTintColor={tones[tone].label}
+            thumbSize={24}
+            style={styles.slider}
+          />
+        </View>
+      </View>
+      <NumberField {...fieldProps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+  label: { width: 92 },
+  labelAbove: { width: '100%' },
+  track: { flex: 1 },
+  slider: { height: MIN_TOUCH_SIZE },
+  disabled: { opacity: DISABLED_OPACITY },
+});

@@ -1,0 +1,175 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { createThemedStyles, MAX_CONTENT_WIDTH, RADIUS, SPACING } from './theme';
+import { useAnnouncement } from './useAnnouncement';
+import { useBackButton } from './useBackButton';
+
+export interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** Drawn before the title. */
+  leading?: ReactNode;
+  /** Stays visible under the scrolling content. */
+  footer?: ReactNode;
+  isDismissible?: boolean;
+  hasCloseButton?: boolean;
+  children?: ReactNode;
+}
+
+export const SHEET_ANIMATION_DURATION_MS = 260;
+const ANIMATION = { duration: SHEET_ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic) };
+const SCRIM_OPACITY = 0.5;
+/** The distance that a finger moves before the sheet decides whether it is being dragged. */
+const DRAG_THRESHOLD: [number, number] = [-12, 12];
+
+/** The visible part of a `Sheet`: it slides in when mounted, and out when `isOpen` becomes `false`. */
+export function SheetPanel({
+  isOpen,
+  onClose,
+  title,
+  subtitle,
+  leading,
+  footer,
+  isDismissible = true,
+  hasCloseButton = true,
+  children,
+}: SheetProps) {
+  const styles = useStyles();
+  const sheetRef = useRef<BottomSheet>(null);
+  const insets = useSafeAreaInsets();
+  const windowSize = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const animatedIndex = useSharedValue(-1);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: (animatedIndex.get() + 1) * SCRIM_OPACITY }));
+
+  function requestClose() {
+    if (isOpen && isDismissible) onClose();
+  }
+
+  useBackButton(isOpen, requestClose);
+  useAnnouncement(title);
+  useEffect(() => {
+    if (!isOpen) sheetRef.current?.forceClose();
+  }, [isOpen]);
+
+  return (
+    <View
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={requestClose}
+      style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }]}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={keyboardHeight > 0 ? () => Keyboard.dismiss() : requestClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animatedIndex={animatedIndex}
+        animationConfigs={ANIMATION}
+        backgroundComponent={null}
+        handleComponent={null}
+        enablePanDownToClose={isDismissible}
+        enableOverDrag={false}
+        activeOffsetY={DRAG_THRESHOLD}
+        failOffsetX={DRAG_THRESHOLD}
+        onClose={requestClose}
+        style={{ marginHorizontal: Math.max(0, (windowSize.width - MAX_CONTENT_WIDTH) / 2) }}
+      >
+        <BottomSheetView>
+          <View
+            role="dialog"
+            aria-label={title}
+            aria-modal
+            style={[
+              styles.panel,
+              {
+                maxHeight: windowSize.height - insets.top - SPACING.md,
+                paddingBottom: Math.max(keyboardHeight, insets.bottom),
+              },
+            ]}
+          >
+            <View style={styles.handle} />
+            <View style={styles.header}>
+              {leading}
+              <View style={styles.titles}>
+                <Text variant="title">{title}</Text>
+                {subtitle ? (
+                  <Text variant="caption" color="secondary" numberOfLines={2}>
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </View>
+              {hasCloseButton && (
+                <IconButton
+                  icon={X}
+                  label="Close"
+                  variant="filled"
+                  disabled={!isDismissible}
+                  onPress={onClose}
+                />
+              )}
+            </View>
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              style={styles.scrollArea}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </View>
+        </BottomSheetView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const PANEL_PADDING = 20;
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scrim: { backgroundColor: colors.scrim },
+  panel: { borderTopLeftRadius: 28, borderTopRightRadius: 28, backgroundColor: colors.surface },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    marginTop: SPACING.sm,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.outline,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: PANEL_PADDING,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
+  titles: { flex: 1 },
+  scrollArea: { flexGrow: 0, flexShrink: 1 },
+  content: {
+    gap: SPACING.lg,
+    paddingHorizontal: PANEL_PADDING,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.lg,
+  },
+  footer: { gap: SPACING.sm, paddingHorizontal: PANEL_PADDING, paddingBottom: SPACING.lg },
+}));

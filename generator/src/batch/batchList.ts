@@ -1,5 +1,7 @@
 import { type } from 'arktype';
 
+export const MAX_LABEL_COUNT = 1000;
+
 export const TEXT_LINE_ROLES = ['line1', 'line2', 'line3', 'line4', 'line5', 'line6'] as const;
 
 /** What a column supplies. Columns that share a text line are joined with a space. */
@@ -18,7 +20,14 @@ export const batchListSchema = type({
   rows: 'string[][]',
   hasHeader: 'boolean',
   columnRoles: type.enumerated(...COLUMN_ROLES).array(),
+  /** Whether the design's own lines of text, where no column replaces them, appear on every label. */
+  keepsDesignLines: 'boolean',
   letterSizing: type.enumerated(...LETTER_SIZINGS),
 });
 
 export type BatchList = typeof batchListSchema.infer;
+
+/** Returns the rows that make labels. A row index counts these, from 0. */
+export function getDataRows({ rows, hasHeader }: Pick<BatchList, 'rows' | 'hasHeader'>): string[][] {
+  return hasHeader ? rows.slice(1) : rows;
+}

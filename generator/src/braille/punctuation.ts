@@ -4,22 +4,30 @@ import { APOSTROPHE, CLOSING_QUOTE, GRADE_1_INDICATOR, OPENING_QUOTE } from './u
 /** Between two letters, the cells of these marks would read as the groupsigns ea, bb, cc and ff. */
 const GROUPSIGN_MARKS = ',;:!';
 const OPENING_MARKS = ' ([{"“‘«';
-const QUOTE_FOLLOWERS = ' ';
 
 function isAlphanumeric(token: Token | undefined): boolean {
   return token !== undefined && token.kind !== 'sign';
 }
 
-/** The start and the end of a line count as spaces. */
-function getCharacter(tokens: Token[], index: number): string {
-  return tokens[index]?.character ?? ' ';
+function isOpeningPosition(tokens: Token[], index: number): boolean {
+  return index === 0 || OPENING_MARKS.includes(tokens[index - 1].character);
+}
+
+function isInsideQuotation(tokens: Token[], index: number): boolean {
+  for (let quoteIndex = index - 1; quoteIndex >= 0; quoteIndex--) {
+    if (tokens[quoteIndex].character === '"') return isOpeningPosition(tokens, quoteIndex);
+  }
+  return false;
 }
 
 /** A straight quote that neither opens nor closes a quotation, such as an inch mark, stays nondirectional. */
 function translateStraightQuote(tokens: Token[], index: number): string {
-  if (getCharacter(tokens, index - 1) === ' ') return OPENING_QUOTE;
-  const isWordEnd = QUOTE_FOLLOWERS.includes(getCharacter(tokens, index + 1));
-  return isWordEnd && tokens[index - 1].kind !== 'digit' ? CLOSING_QUOTE : tokens[index].cells;
+  if (isOpeningPosition(tokens, index)) {
+    const isAlone = index === tokens.length - 1 || tokens[index + 1].character === ' ';
+    return isAlone ? tokens[index].cells : OPENING_QUOTE;
+  }
+  const isInchMark = tokens[index - 1].kind === 'digit' && !isInsideQuotation(tokens, index);
+  return isInchMark || isAlphanumeric(tokens[index + 1]) ? tokens[index].cells : CLOSING_QUOTE;
 }
 
 /** `’` is an apostrophe inside a word, and wherever no `‘` has opened a quotation. */
@@ -30,7 +38,7 @@ function isApostrophe(tokens: Token[], index: number): boolean {
 
 /** The question mark shares its cell with the opening quote. */
 function couldOpenQuotation(tokens: Token[], index: number): boolean {
-  return OPENING_MARKS.includes(getCharacter(tokens, index - 1)) || isAlphanumeric(tokens[index + 1]);
+  return isOpeningPosition(tokens, index) || isAlphanumeric(tokens[index + 1]);
 }
 
 /** Returns the cells of the sign at `index` of a line's `tokens`. */

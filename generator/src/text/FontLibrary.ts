@@ -45,6 +45,14 @@ export class FontLibrary {
     return listDistinctGraphemes(text).filter((grapheme) => !this.findFace(grapheme, preference));
   }
 
+  /** Returns the normalised `text` without the graphemes that no font covers. */
+  removeMissingCharacters(text: string, fontId: string): string {
+    const missingCharacters = this.findMissingCharacters(text, fontId);
+    const isCovered = (grapheme: string) =>
+      !missingCharacters.includes(grapheme) && !missingCharacters.includes(grapheme.trim());
+    return splitGraphemes(normalizeText(text)).filter(isCovered).join('');
+  }
+
   /** Shapes each line of the normalised `text`, without the spaces at its ends. */
   shapeText(text: string, fontId: string, isLetterSpaced: boolean): ShapedLine[] {
     const preference = createFontPreference(text, requireFontId(fontId));

@@ -1,6 +1,5 @@
 import type { DesignIssue } from '../design/issue';
 import type { FontLibrary } from './FontLibrary';
-import { normalizeText, splitGraphemes } from './normalizeText';
 
 const MAX_NAMED_CHARACTER_COUNT = 8;
 
@@ -13,11 +12,7 @@ export function validateCharacters(text: string, fontId: string, fonts: FontLibr
   const unnamedCount = missingCharacters.length - names.length;
   const list = unnamedCount > 0 ? `${names.join(', ')} and ${unnamedCount} more` : names.join(', ');
   const isSingle = missingCharacters.length === 1;
-  const remainingText = splitGraphemes(normalizeText(text))
-    .filter(
-      (grapheme) => !missingCharacters.includes(grapheme) && !missingCharacters.includes(grapheme.trim()),
-    )
-    .join('');
+  const remainingText = fonts.removeMissingCharacters(text, fontId);
   return [
     {
       field: 'text',

@@ -1,0 +1,24 @@
+import { createServerClients } from '../services/http/createServerClients';
+import type { Services } from '../services/Services';
+import { createMmkvStore } from './createMmkvStore';
+import { createNetworkStatus } from './createNetworkStatus';
+import { deviceBlobStore } from './deviceBlobStore';
+import { deviceFileDelivery } from './deviceFileDelivery';
+import { deviceFontFileReader } from './deviceFontFileReader';
+import { installTextDecoder } from './installTextDecoder';
+import { LazyGlSurface } from './LazyGlSurface';
+import { secureTokenStore } from './secureTokenStore';
+
+export function createDeviceServices(serverUrl: string): Services {
+  installTextDecoder();
+  return {
+    ...createServerClients(serverUrl),
+    blobStore: deviceBlobStore,
+    fileDelivery: deviceFileDelivery,
+    fontFiles: deviceFontFileReader,
+    keyValueStore: createMmkvStore(),
+    networkStatus: createNetworkStatus(),
+    RenderSurface: LazyGlSurface,
+    tokenStore: secureTokenStore,
+  };
+}

@@ -1,0 +1,22 @@
+import { createNetworkStatus } from '@label-designer/app/src/device/createNetworkStatus';
+import { LazyGlSurface } from '@label-designer/app/src/device/LazyGlSurface';
+import { createServerClients } from '@label-designer/app/src/services/http/createServerClients';
+import type { Services } from '@label-designer/app/src/services/Services';
+import { browserFileDelivery } from './browserFileDelivery';
+import { browserFontFileReader } from './browserFontFileReader';
+import { browserTokenStore } from './browserTokenStore';
+import { createBrowserBlobStore } from './createBrowserBlobStore';
+import { localStorageStore } from './localStorageStore';
+
+export function createBrowserServices(serverUrl: string): Services {
+  return {
+    ...createServerClients(serverUrl),
+    blobStore: createBrowserBlobStore(),
+    fileDelivery: browserFileDelivery,
+    fontFiles: browserFontFileReader,
+    keyValueStore: localStorageStore,
+    networkStatus: createNetworkStatus(),
+    RenderSurface: LazyGlSurface,
+    tokenStore: browserTokenStore,
+  };
+}

@@ -7,7 +7,7 @@ import { IndicShaper } from 'fontkit/shapers/IndicShaper';
 import { ThaiShaper } from 'fontkit/shapers/ThaiShaper';
 import { LRUCache } from 'lru-cache';
 import type { FontFileId } from './fontCatalog';
-import { createGlyphOutline, type GlyphOutline } from './glyphOutline';
+import { createGlyphOutline, fillOutline, type GlyphOutline } from './glyphOutline';
 import { listVisibleCodePoints } from './unicode';
 
 registerFormat(TTFFont);
@@ -26,6 +26,9 @@ const CAPITAL_EXTENTS: Partial<Record<FontFileId, { bottom: number; top: number 
   // Icons span -350 to 1750. This centres them on the capitals, at 1.3 times their height.
   'noto-emoji': { bottom: -100, top: 1500 },
 };
+
+/** Noto Emoji shows the colour of these hearts and shapes as a hatching that is too fine to print. */
+const HATCHED_EMOJI = '❤🧡💛💚💙💜🖤🤎🩷🩵🩶🔴🟠🟡🟢🔵🟣🟤⚫🟥🟧🟨🟩🟦🟪🟫⬛🔶🔷🔸🔹';
 
 export interface ShapingOptions {
   direction: 'ltr' | 'rtl';
@@ -53,6 +56,7 @@ export class FontFace {
 
   private readonly font: Font;
   private readonly baseline: number;
+  private readonly hatchedGlyphIds: number[];
   private readonly outlines = new LRUCache<number, GlyphOutline>({ max: MAX_CACHED_OUTLINE_COUNT });
 
   constructor(
@@ -63,6 +67,8 @@ export class FontFace {
     if (font.type !== 'TTF') throw new Error(`The font "${id}" has type ${font.type}, expected TTF`);
     const { bottom, top } = CAPITAL_EXTENTS[id] ?? { bottom: 0, top: font.capHeight };
     this.font = font;
+    this.hatchedGlyphIds =
+      id === 'noto-emoji' ? font.glyphsForString(HATCHED_EMOJI).map((glyph) => glyph.id) : [];
     this.baseline = bottom;
     this.capHeight = top - bottom;
     this.ascent = (font.ascent + font.lineGap / 2 - bottom) / this.capHeight;
@@ -93,7 +99,9 @@ export class FontFace {
       x: x / this.capHeight,
       y: (y - this.baseline) / this.capHeight,
     }));
-    if (outline) this.outlines.set(glyph.id, outline);
-    return outline;
+    if (!outline) return null;
+    const printableOutline = this.hatchedGlyphIds.includes(glyph.id) ? fillOutline(outline) : outline;
+    this.outlines.set(glyph.id, printableOutline);
+    return printableOutline;
   }
 }

@@ -29,6 +29,12 @@ export function createGlyphOutline(
   return { key, contours, hull, bounds: computeBounds([hull]) };
 }
 
+/** Returns `outline` with only its largest contour, which fills whatever was drawn inside that. */
+export function fillOutline(outline: GlyphOutline): GlyphOutline {
+  const areas = outline.contours.map(estimateArea);
+  return { ...outline, contours: [outline.contours[areas.indexOf(Math.max(...areas))]] };
+}
+
 function readContours(commands: PathCommand[], convertPoint: (x: number, y: number) => Point): Curve[][] {
   const contours: Curve[][] = [];
   let curves: Curve[] = [];
@@ -66,11 +72,17 @@ function readContours(commands: PathCommand[], convertPoint: (x: number, y: numb
 
 /** TrueType winds outer contours clockwise, but a mirrored composite glyph winds the other way. */
 function orientContours(contours: Curve[][]): Curve[][] {
-  let signedArea = 0;
-  for (const { start, control, end } of contours.flat()) {
-    signedArea += start.x * control.y - control.x * start.y + control.x * end.y - end.x * control.y;
+  const isCounterClockwise = estimateArea(contours.flat()) > 0;
+  return isCounterClockwise ? contours : contours.map((curves) => curves.map(reverseCurve).reverse());
+}
+
+/** Returns the signed area of the control polygon of `curves`. */
+function estimateArea(curves: Curve[]): number {
+  let doubleArea = 0;
+  for (const { start, control, end } of curves) {
+    doubleArea += start.x * control.y - control.x * start.y + control.x * end.y - end.x * control.y;
   }
-  return signedArea > 0 ? contours : contours.map((curves) => curves.map(reverseCurve).reverse());
+  return doubleArea / 2;
 }
 
 /** Returns the end points of `curve` and the control points of its parts, whose hull contains it. */

@@ -3,6 +3,7 @@ import { LazyGlSurface } from '@label-designer/app/src/device/LazyGlSurface';
 import { createServerClients } from '@label-designer/app/src/services/http/createServerClients';
 import type { Services } from '@label-designer/app/src/services/Services';
 import { browserFileDelivery } from './browserFileDelivery';
+import { browserFilePicker } from './browserFilePicker';
 import { browserFontFileReader } from './browserFontFileReader';
 import { browserTokenStore } from './browserTokenStore';
 import { createBrowserBlobStore } from './createBrowserBlobStore';
@@ -13,6 +14,7 @@ export function createBrowserServices(serverUrl: string): Services {
     ...createServerClients(serverUrl),
     blobStore: createBrowserBlobStore(),
     fileDelivery: browserFileDelivery,
+    filePicker: browserFilePicker,
     fontFiles: browserFontFileReader,
     keyValueStore: localStorageStore,
     networkStatus: createNetworkStatus(),

@@ -4,6 +4,7 @@ import { createMmkvStore } from './createMmkvStore';
 import { createNetworkStatus } from './createNetworkStatus';
 import { deviceBlobStore } from './deviceBlobStore';
 import { deviceFileDelivery } from './deviceFileDelivery';
+import { deviceFilePicker } from './deviceFilePicker';
 import { deviceFontFileReader } from './deviceFontFileReader';
 import { installTextDecoder } from './installTextDecoder';
 import { LazyGlSurface } from './LazyGlSurface';
@@ -15,6 +16,7 @@ export function createDeviceServices(serverUrl: string): Services {
     ...createServerClients(serverUrl),
     blobStore: deviceBlobStore,
     fileDelivery: deviceFileDelivery,
+    filePicker: deviceFilePicker,
     fontFiles: deviceFontFileReader,
     keyValueStore: createMmkvStore(),
     networkStatus: createNetworkStatus(),

@@ -1,6 +1,7 @@
 import type { AuthClient } from './AuthClient';
 import type { BlobStore } from './BlobStore';
 import type { FileDelivery } from './FileDelivery';
+import type { FilePicker } from './FilePicker';
 import type { FileStore } from './FileStore';
 import type { FontFileReader } from './FontFileReader';
 import type { KeyValueStore } from './KeyValueStore';
@@ -13,6 +14,7 @@ export interface Services {
   authClient: AuthClient;
   blobStore: BlobStore;
   fileDelivery: FileDelivery;
+  filePicker: FilePicker;
   fileStore: FileStore;
   fontFiles: FontFileReader;
   keyValueStore: KeyValueStore;

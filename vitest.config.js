@@ -16,7 +16,11 @@ export default defineConfig({
       ]),
       defineProject('server', ['server/**/*.test.ts', 'test/server/**/*.test.ts']),
       defineProject('hermes', ['test/hermes/**/*.test.ts'], { hookTimeout: 600 * SECOND_MS }),
-      defineProject('browser', ['test/browser/**/*.test.ts']),
+      defineProject('browser', ['test/browser/**/*.test.ts'], {
+        globalSetup: 'test/browser/support/globalSetup.ts',
+        fileParallelism: false,
+        expect: { poll: { timeout: 15 * SECOND_MS } },
+      }),
       defineProject('slicer', ['test/slicer/**/*.test.ts']),
     ],
   },

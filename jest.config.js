@@ -1,0 +1,61 @@
+import androidPreset from 'jest-expo/android/jest-preset.js';
+import iosPreset from 'jest-expo/ios/jest-preset.js';
+
+/** Packages that ship ES modules, Flow or TypeScript, which Jest has to transform. */
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@ark/',
+  '@exodus/',
+  '@gorhom/',
+  '@noble/',
+  'arkregex',
+  'arktype',
+  'clipper2-ts',
+  'fast-png',
+  'fontkit',
+  'iobuffer',
+  'lucide-react-native',
+  'mobx',
+  'reanimated-color-picker',
+  'restructure',
+  'standard-navigation',
+  'three',
+];
+
+function defineProject(platform, preset) {
+  const { watchPlugins, ...projectPreset } = preset;
+  const babelOptions = {
+    presets: ['babel-preset-expo'],
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+    caller: { name: 'metro', bundler: 'jest', platform },
+  };
+  return {
+    ...projectPreset,
+    displayName: platform,
+    roots: ['<rootDir>/app', '<rootDir>/test'],
+    testMatch: ['**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs', 'cjs'],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^three$': '<rootDir>/node_modules/three/build/three.module.js',
+    },
+    transform: {
+      '\\.m?[jt]sx?$': ['babel-jest', babelOptions],
+      '\\.(png|otf|ttf)$': '<rootDir>/test/support/assetTransformer.cjs',
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      '/@react-native/babel-preset/',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.ts'],
+  };
+}
+
+// Jest runs every `*.test.tsx` file, once for each phone platform. Vitest runs every `*.test.ts` file.
+export default {
+  projects: [defineProject('ios', iosPreset), defineProject('android', androidPreset)],
+  testTimeout: 120_000,
+};

@@ -1,4 +1,5 @@
 import { SessionStore } from './features/auth/SessionStore';
+import { ExportSettingsStore } from './features/export/ExportSettingsStore';
 import { createFontLibrary } from './features/fonts/createFontLibrary';
 import { FontStore } from './features/fonts/FontStore';
 import { PrinterStore } from './features/printer/PrinterStore';
@@ -10,7 +11,8 @@ export function createStores(services: Services) {
   const fonts = new FontStore(() => createFontLibrary(services.fontFiles));
   const printer = new PrinterStore(services.keyValueStore);
   const session = new SessionStore(services);
-  return { network, fonts, printer, session };
+  const exportSettings = new ExportSettingsStore();
+  return { network, fonts, printer, session, exportSettings };
 }
 
 export type Stores = ReturnType<typeof createStores>;

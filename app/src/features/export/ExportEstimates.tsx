@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
-import type { ExportEstimate } from './ExportStore';
+import type { ExportEstimate } from './exportSource';
 import { formatFileSize, formatWeight } from './formatQuantities';
 
 /** A figure that is not known yet shows as a dash. */

@@ -1,14 +1,14 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { observer } from 'mobx-react-lite';
-import { useStores } from '../../AppContext';
+import { StyleSheet, View } from 'react-native';
 import type { DeliveryTarget } from '../../services/FileDelivery';
+import { Button } from '../../ui/Button';
 import { playHaptic } from '../../ui/haptics';
 import { Notice } from '../../ui/Notice';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { useAnnouncement } from '../../ui/useAnnouncement';
+import { SPACING } from '../../ui/theme';
 import { DeliveryButtons } from './DeliveryButtons';
-import type { ExportState, ExportStore, Upload } from './ExportStore';
+import { DoneNotice } from './DoneNotice';
+import type { ExportState, ExportStore } from './ExportStore';
 
 const BUSY_LABELS: Partial<Record<ExportState['status'], string>> = {
   building: 'Checking the model…',
@@ -40,7 +40,14 @@ export const ExportFooter = observer(function ExportFooter({ store, designId }: 
 
   return (
     <>
-      {state.status === 'writing' && <ProgressBar label="Writing the file" fraction={state.fraction} />}
+      {state.status === 'writing' && (
+        <View style={styles.progress}>
+          <View style={styles.progressBar}>
+            <ProgressBar label="Writing the file" fraction={state.fraction} />
+          </View>
+          <Button variant="plain" size="small" label="Cancel" onPress={() => store.cancelWriting()} />
+        </View>
+      )}
       {state.status === 'blocked' && (
         <Notice kind="error" title="This can’t be exported yet" message={state.message} />
       )}
@@ -61,46 +68,7 @@ export const ExportFooter = observer(function ExportFooter({ store, designId }: 
   );
 });
 
-interface DoneNoticeProps {
-  title: string;
-  upload: Upload | null;
-  designId: string | null;
-}
-
-const DoneNotice = observer(function DoneNotice({ title, upload, designId }: DoneNoticeProps) {
-  const { library } = useStores().designs;
-  useAnnouncement(title);
-  if (upload && 'error' in upload) {
-    return <Notice kind="warning" title={title} message={`No copy was uploaded. ${upload.error}`} />;
-  }
-
-  const job = upload && designId !== null ? library?.exports.getJob(designId, upload.jobId) : undefined;
-  switch (job?.status) {
-    case undefined:
-      return <Notice kind="success" title={title} message="Open it in your slicer to print it." />;
-    case 'waiting':
-      return (
-        <Notice
-          kind="info"
-          icon={CloudOff}
-          title={title}
-          message="A copy will upload when you’re back online."
-        />
-      );
-    case 'uploading':
-      return (
-        <Notice kind="info" icon={CloudUpload} title={title} message="Uploading a copy to your account…" />
-      );
-    case 'done':
-      return <Notice kind="success" title={title} message="A copy is stored with this design." />;
-    case 'failed':
-      return (
-        <Notice
-          kind="warning"
-          title={title}
-          message={`The copy did not upload. ${job.error ?? ''}`}
-          action={{ label: 'Retry upload', onPress: () => void library?.sync.requestSync() }}
-        />
-      );
-  }
+const styles = StyleSheet.create({
+  progress: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  progressBar: { flex: 1 },
 });

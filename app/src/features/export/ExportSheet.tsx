@@ -13,6 +13,7 @@ import { EarlierExports } from './EarlierExports';
 import { ExportEstimates } from './ExportEstimates';
 import { ExportFooter } from './ExportFooter';
 import { ExportOptionsForm } from './ExportOptionsForm';
+import { prepareLabelSource } from './labelSource';
 import { PrintAdvice } from './PrintAdvice';
 import { useExportStore } from './useExportStore';
 
@@ -25,7 +26,7 @@ interface ExportSheetProps {
 export const ExportSheet = observer(function ExportSheet({ isOpen, onClose }: ExportSheetProps) {
   const { editor, exportSettings, session } = useStores();
   const editorDocument = editor.document;
-  const store = useExportStore(editorDocument, isOpen);
+  const store = useExportStore(editorDocument, isOpen, prepareLabelSource);
 
   // An expired session opens Sign-in, which the sheet would cover.
   const hasSessionEnded = isOpen && session.user === null;
@@ -35,7 +36,7 @@ export const ExportSheet = observer(function ExportSheet({ isOpen, onClose }: Ex
 
   if (!editorDocument) return null;
   const { designId, name, preview, printCheck } = editorDocument;
-  const model = store?.checkedModel?.model ?? preview.model;
+  const { model } = preview;
 
   function openPrinter() {
     onClose();

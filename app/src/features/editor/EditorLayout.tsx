@@ -1,0 +1,120 @@
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
+import { useIsWideLayout } from '../../ui/useIsWideLayout';
+import { computeStageLayout } from './computeStageLayout';
+import { useEditor } from './EditorContext';
+import { ActionBar } from './panel/ActionBar';
+import { PanelHandle } from './panel/PanelHandle';
+import { PanelScrollView } from './panel/PanelScrollView';
+import { Settings } from './panel/Settings';
+import { EditorHeader, HEADER_HEIGHT } from './stage/EditorHeader';
+import { EditorViewport } from './stage/EditorViewport';
+import { CHIPS_HEIGHT, StageChips } from './stage/StageChips';
+import { StageMessages } from './stage/StageMessages';
+import { useKeyboardHeight } from './useKeyboardHeight';
+
+const WIDE_PANEL_WIDTH = 420;
+/** The viewport continues behind the panel's rounded corners. */
+const PANEL_OVERLAP = RADIUS.lg;
+const RESIZE_ANIMATION = { duration: 250 };
+
+export function EditorLayout() {
+  const styles = useStyles();
+  const keyboardHeight = useKeyboardHeight();
+  const isWide = useIsWideLayout();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, isWide && styles.wideScreen]}>
+      {isWide ? (
+        <WideStage keyboardHeight={keyboardHeight} />
+      ) : (
+        <PhoneStage keyboardHeight={keyboardHeight} />
+      )}
+      <View
+        style={
+          isWide
+            ? [styles.widePanel, { paddingTop: insets.top + SPACING.md, paddingRight: insets.right }]
+            : styles.phonePanel
+        }
+      >
+        {!isWide && <PanelHandle />}
+        <PanelScrollView isKeyboardVisible={keyboardHeight > 0}>
+          <Settings />
+        </PanelScrollView>
+        <ActionBar isKeyboardVisible={keyboardHeight > 0} />
+        <KeyboardSpacer />
+      </View>
+    </View>
+  );
+}
+
+function KeyboardSpacer() {
+  // The library's `height` is a translation: negative while the keyboard is up.
+  const { height } = useReanimatedKeyboardAnimation();
+  const style = useAnimatedStyle(() => ({ height: -height.get() }));
+  return <Animated.View style={style} />;
+}
+
+const PhoneStage = observer(function PhoneStage({ keyboardHeight }: { keyboardHeight: number }) {
+  const styles = useStyles();
+  const { view } = useEditor();
+  const insets = useSafeAreaInsets();
+  const headerBottom = insets.top + HEADER_HEIGHT;
+  const { fullHeight, visibleHeight } = computeStageLayout({
+    windowHeight: useWindowDimensions().height,
+    keyboardHeight,
+    headerBottom,
+    isPanelExpanded: view.isPanelExpanded,
+  });
+  const heightStyle = useAnimatedStyle(() => ({ height: withTiming(visibleHeight, RESIZE_ANIMATION) }));
+  const viewportHeight = fullHeight + PANEL_OVERLAP;
+  const showsChips = keyboardHeight === 0;
+  return (
+    <Animated.View style={[{ paddingTop: insets.top }, heightStyle]}>
+      <View style={[styles.phoneViewport, { height: viewportHeight }]}>
+        <EditorViewport
+          insetTop={headerBottom}
+          insetBottom={viewportHeight - visibleHeight + (showsChips ? CHIPS_HEIGHT : 0)}
+        />
+      </View>
+      <EditorHeader />
+      <StageMessages />
+      {showsChips && <StageChips />}
+    </Animated.View>
+  );
+});
+
+function WideStage({ keyboardHeight }: { keyboardHeight: number }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(keyboardHeight, insets.bottom) + SPACING.sm;
+  return (
+    <View style={[styles.wideStage, { paddingTop: insets.top, paddingLeft: insets.left, paddingBottom }]}>
+      <View style={StyleSheet.absoluteFill}>
+        <EditorViewport insetTop={insets.top + HEADER_HEIGHT} insetBottom={paddingBottom + CHIPS_HEIGHT} />
+      </View>
+      <EditorHeader />
+      <StageMessages />
+      <StageChips />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadow }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  wideScreen: { flexDirection: 'row' },
+  phoneViewport: { position: 'absolute', top: 0, left: 0, right: 0 },
+  phonePanel: {
+    flex: 1,
+    borderTopLeftRadius: PANEL_OVERLAP,
+    borderTopRightRadius: PANEL_OVERLAP,
+    backgroundColor: colors.background,
+    boxShadow: shadow,
+  },
+  wideStage: { flex: 1 },
+  widePanel: { width: WIDE_PANEL_WIDTH, borderLeftWidth: 1, borderLeftColor: colors.divider },
+}));

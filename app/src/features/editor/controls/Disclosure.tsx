@@ -1,0 +1,48 @@
+import type { DesignField } from '@label-designer/generator/design/params';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { type ReactNode, useContext, useState } from 'react';
+import { Icon } from '../../../ui/Icon';
+import { Text } from '../../../ui/Text';
+import { createThemedStyles, MIN_TOUCH_SIZE, SPACING, useTheme } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
+import { FieldErrors } from './FieldErrors';
+import { SectionTone } from './SectionTone';
+
+interface DisclosureProps {
+  label: string;
+  /** The fields whose controls are in `children`. Their errors stay visible while it is collapsed. */
+  fields?: readonly DesignField[];
+  children: ReactNode;
+}
+
+export function Disclosure({ label, fields = [], children }: DisclosureProps) {
+  const styles = useStyles();
+  const tone = useContext(SectionTone);
+  const { tones } = useTheme();
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <>
+      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.button}>
+        <Text variant="label" color={tone}>
+          {label}
+        </Text>
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} color={tones[tone].label} />
+      </Touchable>
+      {isExpanded ? children : <FieldErrors fields={fields} />}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginBottom: -SPACING.sm,
+    paddingRight: SPACING.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

@@ -1,0 +1,20 @@
+import type { DesignField } from '@label-designer/generator/design/params';
+import { observer } from 'mobx-react-lite';
+import { Notice } from '../../../ui/Notice';
+import { useDocumentValue, useEditor, useFieldErrors } from '../EditorContext';
+import { createFixAction } from './createFixAction';
+
+export const FieldErrors = observer(function FieldErrors({ fields }: { fields: readonly DesignField[] }) {
+  const { document } = useEditor();
+  const errors = useFieldErrors(fields);
+  const showsStaleModel = useDocumentValue(({ preview }) => errors.length > 0 && preview.model !== null);
+  return errors.map((error, index) => (
+    <Notice
+      key={index}
+      kind="error"
+      title={error.message}
+      message={showsStaleModel ? 'The preview shows your last design that worked.' : undefined}
+      action={createFixAction(document, error)}
+    />
+  ));
+});

@@ -1,0 +1,98 @@
+import { LABEL_FONTS } from '@label-designer/generator/text/fontCatalog';
+import LayoutList from 'lucide-react-native/icons/layout-list';
+import { observer } from 'mobx-react-lite';
+import { useRef, useState } from 'react';
+import { FlatList, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { IconButton } from '../../../../ui/IconButton';
+import { SPACING } from '../../../../ui/theme';
+import { TextSample } from '../../../fonts/TextSample';
+import { computeTileOffset, Tile, TILE_GAP, TILE_PICTURE_HEIGHT } from '../../controls/Tile';
+import { useDocumentValue, useEditor, useParam } from '../../EditorContext';
+import { FontSheet } from './FontSheet';
+import { getSampleText } from './getSampleText';
+
+const TILE_WIDTH = 88;
+const TILE_SAMPLE_LENGTH = 8;
+const SHEET_SAMPLE_LENGTH = 24;
+
+/** The list is virtualised because each tile that it renders loads a font. */
+export const FontPicker = observer(function FontPicker() {
+  const { document } = useEditor();
+  const fontId = useParam('fontId');
+  // The previewed text, unlike the typed one, does not change with each keystroke.
+  const previewedText = useDocumentValue(({ preview, params }) => (preview.model?.params ?? params).text);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const list = useRef<FlatList>(null);
+  const tileWidth = TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+  const itemLength = tileWidth + TILE_GAP;
+  const tileText = getSampleText(previewedText, TILE_SAMPLE_LENGTH);
+
+  function scrollToFont(id: string) {
+    const index = LABEL_FONTS.findIndex((font) => font.id === id);
+    list.current?.scrollToOffset({ offset: computeTileOffset(index, tileWidth), animated: false });
+  }
+
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
+  function selectFromSheet(id: string) {
+    document.update({ fontId: id });
+    scrollToFont(id);
+    setIsSheetOpen(false);
+  }
+
+  return (
+    <View style={styles.row}>
+      <View role="radiogroup" aria-label="Font" style={styles.group}>
+        <FlatList
+          ref={list}
+          horizontal
+          data={LABEL_FONTS}
+          initialNumToRender={1}
+          maxToRenderPerBatch={4}
+          windowSize={2}
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          getItemLayout={(_, index) => ({ index, length: itemLength, offset: index * itemLength })}
+          onContentSizeChange={() => scrollToFont(fontId)}
+          contentContainerStyle={styles.content}
+          renderItem={({ item: font }) => (
+            <View style={{ width: itemLength }}>
+              <Tile
+                label={font.name}
+                width={tileWidth}
+                isSelected={font.id === fontId}
+                renderPicture={(color) => (
+                  <TextSample
+                    text={tileText}
+                    fontId={font.id}
+                    height={TILE_PICTURE_HEIGHT}
+                    color={color}
+                    align="center"
+                  />
+                )}
+                onSelect={() => document.update({ fontId: font.id })}
+              />
+            </View>
+          )}
+        />
+      </View>
+      <IconButton icon={LayoutList} label="All fonts" variant="filled" onPress={openSheet} />
+      <FontSheet
+        isOpen={isSheetOpen}
+        sampleText={getSampleText(previewedText, SHEET_SAMPLE_LENGTH)}
+        selectedFontId={fontId}
+        onSelect={selectFromSheet}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  group: { flex: 1, marginLeft: -SPACING.md },
+  content: { paddingLeft: SPACING.md },
+});

@@ -1,0 +1,120 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import X from 'lucide-react-native/icons/x';
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
+import { useStores } from '../../../AppContext';
+import { Chip } from '../../../ui/Chip';
+import { Notice } from '../../../ui/Notice';
+import { Spinner } from '../../../ui/Spinner';
+import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme';
+import { useToast } from '../../../ui/Toast';
+import { createFixAction } from '../controls/createFixAction';
+import { useDocumentValue, useEditor } from '../EditorContext';
+import { SECTION_BY_FIELD } from '../sections/sectionFields';
+import { BuildFailureNotice } from './BuildFailureNotice';
+
+const OFFLINE_MESSAGE = 'You can keep editing and exporting. Saves sync once you’re back online.';
+
+/** Everything that can appear over the model, between the header and the chips. */
+export function StageMessages() {
+  return (
+    <View style={styles.area}>
+      <EmptyStageMessage />
+      <Indicators />
+      <HiddenErrorNotice />
+    </View>
+  );
+}
+
+const EmptyStageMessage = observer(function EmptyStageMessage() {
+  const state = useDocumentValue(({ preview }) => {
+    if (preview.model || preview.hasFailed) return null;
+    return preview.errors.length > 0 ? 'invalid' : 'loading';
+  });
+  if (!state) return null;
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.center]}>
+      {state === 'loading' && <Spinner label="Building the model" />}
+      <Text color="secondary" align="center">
+        {state === 'loading' ? 'Building your design…' : 'Your model appears once the error is fixed.'}
+      </Text>
+    </View>
+  );
+});
+
+const Indicators = observer(function Indicators() {
+  const { network } = useStores();
+  const { view } = useEditor();
+  const showToast = useToast();
+  const isRebuilding = useDocumentValue(({ preview }) => preview.isSlow && preview.model !== null);
+  return (
+    <View style={styles.indicators}>
+      {!network.isOnline && (
+        <Chip
+          isFloating
+          label="Offline"
+          icon={CloudOff}
+          tone="neutral"
+          onPress={() => showToast(OFFLINE_MESSAGE, { kind: 'info' })}
+        />
+      )}
+      {view.showsOneNozzle && (
+        <Chip
+          isFloating
+          isSelected
+          role="switch"
+          label="One nozzle"
+          icon={X}
+          onPress={() => view.setShowsOneNozzle(false)}
+        />
+      )}
+      {isRebuilding && (
+        <View style={styles.spinner}>
+          <Spinner label="Updating the model" />
+        </View>
+      )}
+    </View>
+  );
+});
+
+/** Shows an error that the open section does not, such as text that a narrower shape no longer holds. */
+const HiddenErrorNotice = observer(function HiddenErrorNotice() {
+  const { document, view } = useEditor();
+  const hasFailed = useDocumentValue(({ preview }) => preview.hasFailed);
+  const error = useDocumentValue(({ preview }) =>
+    preview.errors.find(({ field }) => SECTION_BY_FIELD[field] !== view.openSection),
+  );
+  if (hasFailed) return <BuildFailureNotice preview={document.preview} />;
+  if (!error) return null;
+  const showField = () => view.setOpenSection(SECTION_BY_FIELD[error.field]);
+  return (
+    <Notice
+      kind="error"
+      title={error.message}
+      action={createFixAction(document, error) ?? { label: 'Show the setting', onPress: showField }}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  area: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: SPACING.lg, pointerEvents: 'box-none' },
+  center: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.lg,
+    pointerEvents: 'none',
+  },
+  indicators: {
+    position: 'absolute',
+    top: 0,
+    left: SPACING.lg,
+    right: SPACING.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  spinner: { marginLeft: 'auto', padding: SPACING.md },
+});

@@ -1,6 +1,6 @@
+import { TextDecoder } from 'node:util';
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
-import { installTextDecoder } from '../../app/src/device/installTextDecoder';
 
 // Each of these is the native library's own published mock.
 jest.mock('@gorhom/bottom-sheet', () => ({
@@ -13,7 +13,8 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 
-installTextDecoder();
+// Expo's decoder accepts only UTF-8. On the phone, `installTextDecoder` replaces it.
+globalThis.TextDecoder = TextDecoder;
 
 // In fake time, so a passing test does not wait for it.
 configure({ asyncUtilTimeout: 5000 });

@@ -1,9 +1,8 @@
 import { LRUCache } from 'lru-cache';
-import { computeLuminance } from '../color/contrast';
 import { toGridUnits, toMillimetres } from '../geometry/grid';
 import type { Region } from '../geometry/region';
 import { encodeQrMatrix, type QrMatrix } from './qrMatrix';
-import { MIN_QR_MODULE_MM } from './qrRules';
+import { isQrInverted, MIN_QR_MODULE_MM } from './qrRules';
 import { traceModules, type ModuleGrid } from './traceModules';
 
 const QUIET_ZONE_MODULE_COUNT = 4;
@@ -59,7 +58,7 @@ export function layoutQrCode(
   const moduleSize = 2 * Math.floor(toGridUnits(maxSizeMm) / moduleCount / 2);
   if (moduleSize < toGridUnits(MIN_QR_MODULE_MM)) return null;
 
-  const isInverted = computeLuminance(colors.text) > computeLuminance(colors.base);
+  const isInverted = isQrInverted(colors);
   const cacheKey = `${moduleSize} ${isInverted} ${payload}`;
   let region = regionCache.get(cacheKey);
   if (!region) {

@@ -1,4 +1,4 @@
-import { computeContrastRatio } from '../color/contrast';
+import { computeContrastRatio, computeLuminance } from '../color/contrast';
 import type { DesignIssue } from '../design/issue';
 import type { DesignParams } from '../design/params';
 
@@ -9,6 +9,11 @@ const MIN_QR_CONTRAST_RATIO = 3;
 
 const BLACK = '#000000';
 const WHITE = '#FFFFFF';
+
+/** Returns whether the light modules are the raised ones, so that the code still reads dark on light. */
+export function isQrInverted(colors: { base: string; text: string }): boolean {
+  return computeLuminance(colors.text) > computeLuminance(colors.base);
+}
 
 function validatePayload(payload: string): DesignIssue[] {
   if (payload.trim() === '') return [{ field: 'qrPayload', message: 'Payload required' }];

@@ -38,7 +38,7 @@ type TemplateDefinition = Omit<Template, 'defaults' | 'lockedFields'> & {
   lockedFields?: DesignField[];
 };
 
-const BASE_DEFAULTS: DesignParams = {
+export const BASE_DEFAULTS: DesignParams = {
   text: '',
   fontId: 'inter',
   fontSizeMm: 10,

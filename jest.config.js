@@ -18,10 +18,14 @@ const UNTRANSPILED_PACKAGES = [
   'iobuffer',
   'lucide-react-native',
   'mobx',
+  'p-limit',
+  'p-map',
   'reanimated-color-picker',
   'restructure',
   'standard-navigation',
   'three',
+  'uuid',
+  'yocto-queue',
 ];
 
 function defineProject(platform, preset) {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createStandInServices } from '../../dev/app/createStandInServices';
 import { InMemoryBlobStore } from '../../dev/standIns/InMemoryBlobStore';
 import { InMemoryFileDelivery } from '../../dev/standIns/InMemoryFileDelivery';
@@ -12,6 +13,7 @@ export function createTestServices() {
   return {
     ...createStandInServices(),
     blobStore: new InMemoryBlobStore(),
+    createId: randomUUID,
     fileDelivery: new InMemoryFileDelivery(),
     filePicker: new InMemoryFilePicker(),
     fontFiles: nodeFontFileReader,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { createServerClients } from '../services/http/createServerClients';
 import type { Services } from '../services/Services';
 import { createMmkvStore } from './createMmkvStore';
@@ -15,6 +16,7 @@ export function createDeviceServices(serverUrl: string): Services {
   return {
     ...createServerClients(serverUrl),
     blobStore: deviceBlobStore,
+    createId: randomUUID,
     fileDelivery: deviceFileDelivery,
     filePicker: deviceFilePicker,
     fontFiles: deviceFontFileReader,

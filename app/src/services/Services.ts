@@ -13,6 +13,8 @@ import type { TokenStore } from './TokenStore';
 export interface Services {
   authClient: AuthClient;
   blobStore: BlobStore;
+  /** Returns a random UUID. */
+  createId: () => string;
   fileDelivery: FileDelivery;
   filePicker: FilePicker;
   fileStore: FileStore;

@@ -39,16 +39,16 @@ const LABEL_FONT_FILES = [
 
 /** The fonts that supply the characters that a label font lacks. */
 const FALLBACK_FONT_FILES = [
-  { id: 'noto-sans', name: 'Noto Sans', style: '700Bold' },
-  { id: 'noto-sans-arabic', name: 'Noto Sans Arabic', style: '700Bold' },
-  { id: 'noto-sans-hebrew', name: 'Noto Sans Hebrew', style: '700Bold' },
-  { id: 'noto-sans-devanagari', name: 'Noto Sans Devanagari', style: '700Bold' },
-  { id: 'noto-sans-thai', name: 'Noto Sans Thai', style: '700Bold' },
-  { id: 'noto-sans-sc', name: 'Noto Sans SC', style: '700Bold' },
-  { id: 'noto-sans-jp', name: 'Noto Sans JP', style: '700Bold' },
-  { id: 'noto-sans-kr', name: 'Noto Sans KR', style: '700Bold' },
-  { id: 'noto-sans-symbols-2', name: 'Noto Sans Symbols 2', style: '400Regular' },
-  { id: 'noto-emoji', name: 'Noto Emoji', style: '700Bold' },
+  { id: 'noto-sans', name: 'Noto Sans', style: '700Bold', coverage: 'Latin, Greek, Cyrillic' },
+  { id: 'noto-sans-arabic', name: 'Noto Sans Arabic', style: '700Bold', coverage: 'Arabic' },
+  { id: 'noto-sans-hebrew', name: 'Noto Sans Hebrew', style: '700Bold', coverage: 'Hebrew' },
+  { id: 'noto-sans-devanagari', name: 'Noto Sans Devanagari', style: '700Bold', coverage: 'Devanagari' },
+  { id: 'noto-sans-thai', name: 'Noto Sans Thai', style: '700Bold', coverage: 'Thai' },
+  { id: 'noto-sans-sc', name: 'Noto Sans SC', style: '700Bold', coverage: 'Chinese' },
+  { id: 'noto-sans-jp', name: 'Noto Sans JP', style: '700Bold', coverage: 'Japanese' },
+  { id: 'noto-sans-kr', name: 'Noto Sans KR', style: '700Bold', coverage: 'Korean' },
+  { id: 'noto-sans-symbols-2', name: 'Noto Sans Symbols 2', style: '400Regular', coverage: 'Symbols' },
+  { id: 'noto-emoji', name: 'Noto Emoji', style: '700Bold', coverage: 'Icons' },
 ] as const;
 
 export type FontId = (typeof LABEL_FONT_FILES)[number]['id'];
@@ -67,8 +67,13 @@ export interface LabelFont extends FontFile {
   category: FontCategory;
 }
 
+export interface FallbackFont extends FontFile {
+  /** What the font is for, in the user's words. */
+  coverage: string;
+}
+
 export const LABEL_FONTS: readonly LabelFont[] = LABEL_FONT_FILES;
-export const FALLBACK_FONTS: readonly FontFile[] = FALLBACK_FONT_FILES;
+export const FALLBACK_FONTS: readonly FallbackFont[] = FALLBACK_FONT_FILES;
 export const FONT_FILES: readonly FontFile[] = [...LABEL_FONTS, ...FALLBACK_FONTS];
 
 export const DEFAULT_FONT_ID: FontId = 'inter';

@@ -64,6 +64,12 @@ export class PrinterStore {
     this.update({ presetId, bedWidthMm, bedDepthMm, excludedCorner, slicer });
   }
 
+  /** A bed of another size than the preset's makes the printer a custom one. */
+  resizeBed(bedWidthMm: number, bedDepthMm: number): void {
+    if (bedWidthMm === this.printer.bedWidthMm && bedDepthMm === this.printer.bedDepthMm) return;
+    this.update({ bedWidthMm, bedDepthMm, presetId: null, excludedCorner: null });
+  }
+
   /** Keeps the layer height if the new nozzle can print it, and otherwise takes the usual half of its size. */
   selectNozzle(nozzleMm: number): void {
     const { layerHeightMm } = this.printer;

@@ -1,5 +1,6 @@
 // Prints the rows that the batch screen reads from a file, header included, as JSON.
 import { readFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
 import { ListError } from '@label-designer/generator/batch/ListError';
 import { parseListFile } from '@label-designer/generator/batch/parseList';
 
@@ -10,8 +11,8 @@ if (!filePath) {
 }
 
 try {
-  const { rows, titleRows } = parseListFile(await readFile(filePath));
-  for (const cells of titleRows) console.error(`Title above the table: ${cells.join(' ')}`);
+  const { rows, skippedRows } = parseListFile(await readFile(resolve(process.env.INIT_CWD ?? '', filePath)));
+  for (const cells of skippedRows) console.error(`Skipped, as it is outside the table: ${cells.join(' ')}`);
   console.log(JSON.stringify(rows));
 } catch (error) {
   if (!(error instanceof ListError)) throw error;

@@ -14,8 +14,8 @@ export type LetterSizing = (typeof LETTER_SIZINGS)[number];
 
 /** The list that a design is repeated for. It is stored with the draft and with the saved design. */
 export const batchListSchema = type({
-  /** The rows above the table in the source. They make no label, and are kept so that the user can restore them. */
-  titleRows: 'string[][]',
+  /** The source's titles and total. They make no label, and are kept so that the user can restore them. */
+  skippedRows: 'string[][]',
   /** The table, header included. Each row has one cell per entry of `columnRoles`. */
   rows: 'string[][]',
   hasHeader: 'boolean',

@@ -38,15 +38,15 @@ export function setColumnRole(list: BatchList, columnIndex: number, role: Column
   return { ...list, columnRoles };
 }
 
-/** Makes the title rows the first data rows, each with its text in the first column that supplies a line. */
-export function restoreTitleRows(list: BatchList): BatchList {
+/** Makes the skipped rows the first data rows, each with its text in the first column that supplies a line. */
+export function restoreSkippedRows(list: BatchList): BatchList {
   const textColumnIndex = Math.max(0, list.columnRoles.indexOf('line1'));
-  const restoredRows = list.titleRows.map((cells) =>
+  const restoredRows = list.skippedRows.map((cells) =>
     list.columnRoles.map((_, index) => (index === textColumnIndex ? cells.join(' ') : '')),
   );
   const rows = [...list.rows];
   rows.splice(toTableIndex(list, 0), 0, ...restoredRows);
-  return { ...list, titleRows: [], rows };
+  return { ...list, skippedRows: [], rows };
 }
 
 /** Returns whether `list` is one column with commas in it, which may have been meant as two. */

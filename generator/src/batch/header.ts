@@ -15,7 +15,7 @@ const HEADING_PATTERNS: [HeadingKind, RegExp][] = [
 
 /** Headings that could also be the text of a label. They count only in a row of several cells. */
 const AMBIGUOUS_HEADING =
-  /^(?:class|group|team|room|table|role|department|company|student|pupil|teacher|guest|plant|variety|item|product|description|notes?|phone|e ?mail|address|city|date|price|colou?r|size|type|category|location|number|code|klasse|classe)$/;
+  /^(?:class|group|team|room|table|role|department|company|student|pupil|teacher|guest|plant|herb|species|latin|variety|item|product|description|notes?|phone|e ?mail|address|city|date|price|colou?r|size|type|category|location|number|code|klasse|classe)$/;
 
 const NUMBER = /^\d+(?:[.,]\d+)?$/;
 const LINK = /^(?:https?:\/\/|www\.|WIFI:|[a-z\d-]+(?:\.[a-z\d-]+)*\.[a-z]{2,}\/)/i;

@@ -22,7 +22,7 @@ type Design = Pick<DesignParams, 'text' | 'qrPayload' | 'embossMode'>;
 /** A spreadsheet may format a whole number as "2.0" or "2,00". "1,000" is ambiguous, so it does not match. */
 const QUANTITY = /^(\d+)(?:[.,]00?)?$/;
 
-function hasTextColumn(list: BatchList): boolean {
+export function hasTextColumn(list: BatchList): boolean {
   return TEXT_LINE_ROLES.some((role) => list.columnRoles.includes(role));
 }
 
@@ -62,7 +62,7 @@ export function readLabelRows(list: BatchList, design: Design): LabelRow[] {
     const qrPayload = hasPayloadColumn ? toQrPayload(readRole(list, cells, 'qrPayload')) : design.qrPayload;
     const content = { text: lines.join('\n'), qrPayload };
 
-    const quantityMatch = QUANTITY.exec(readRole(list, cells, 'quantity') || '1');
+    const quantityMatch = QUANTITY.exec(readRole(list, cells, 'quantity').normalize('NFKC') || '1');
     if (!quantityMatch) {
       return { content, quantity: 0, error: 'The quantity must be a whole number', duplicateOfIndex: null };
     }

@@ -37,7 +37,7 @@ export function expandRange({ prefix, first, last, linkPrefix }: NumberedRange):
     const digits = String(Number(firstDigits) + Math.sign(difference) * index).padStart(minDigitCount, '0');
     return link === '' ? [textPrefix + digits] : [textPrefix + digits, link + digits];
   });
-  return { titleRows: [], rows, hasHeader: false };
+  return { skippedRows: [], rows, hasHeader: false };
 }
 
 /** Returns the range that `text` spells out, such as "Table 1 to 12", or `null` if it is anything else. */

@@ -11,6 +11,7 @@ const TEXT_FORMULA = /^="(.*)"$/;
 function cleanCell(cell: string): string {
   return normalizeText(cell)
     .replace(/\u200b/g, '')
+    .replace(/\u00a0/g, ' ')
     .trim()
     .replace(TEXT_FORMULA, '$1');
 }
@@ -66,6 +67,7 @@ export function splitCells(text: string, delimiter: string, maxRowCount: number)
   const rows: string[][] = [];
   for (const [lineIndex, line] of text.split('\n').entries()) {
     if (rows.length >= maxRowCount) break;
+    if (line === '') continue;
     const lineRows = parseRows(line, delimiter, 1) ?? parseLiteralLine(line, lineIndex, delimiter);
     rows.push(...lineRows.filter((row) => !isBlankRow(row)));
   }

@@ -19,6 +19,10 @@ export interface QrLayout {
 
 const regionCache = new LRUCache<string, Region>({ max: 8 });
 
+export function clearQrLayoutCache(): void {
+  regionCache.clear();
+}
+
 function countModulesPerSide(matrix: QrMatrix): number {
   return matrix.size + 2 * QUIET_ZONE_MODULE_COUNT;
 }

@@ -1,13 +1,11 @@
 import { StubAuthClient } from '../../test/standIns/StubAuthClient';
-import { InMemoryFileStore } from '../standIns/InMemoryFileStore';
-import { InMemoryTokenStore } from '../standIns/InMemoryTokenStore';
+import { FaultInjectingFileStore } from '../standIns/FaultInjectingFileStore';
 
-/** In-memory replacements for the server and for the token that it issues. */
+/** In-memory replacements for the server. */
 export function createStandInServices() {
   const authClient = new StubAuthClient();
   return {
     authClient,
-    fileStore: new InMemoryFileStore((idToken) => authClient.getUserId(idToken)),
-    tokenStore: new InMemoryTokenStore(),
+    fileStore: new FaultInjectingFileStore(authClient),
   };
 }

@@ -1,4 +1,9 @@
+import { AccountDeletionStore } from './features/account/AccountDeletionStore';
 import { SessionStore } from './features/auth/SessionStore';
+import { DesignsStore } from './features/designs/DesignsStore';
+import { renderDesignThumbnail } from './features/designs/thumbnails/renderDesignThumbnail';
+import { EditorStore } from './features/editor/EditorStore';
+import { createGeneratorClient } from './features/editor/GeneratorClient';
 import { ExportSettingsStore } from './features/export/ExportSettingsStore';
 import { createFontLibrary } from './features/fonts/createFontLibrary';
 import { FontStore } from './features/fonts/FontStore';
@@ -12,7 +17,30 @@ export function createStores(services: Services) {
   const printer = new PrinterStore(services.keyValueStore);
   const session = new SessionStore(services);
   const exportSettings = new ExportSettingsStore();
-  return { network, fonts, printer, session, exportSettings };
+  const designs = new DesignsStore({
+    ...services,
+    session,
+    renderThumbnail: (params) => renderDesignThumbnail(params, fonts),
+    getTime: () => Date.now(),
+  });
+  const editor = new EditorStore({
+    ...services,
+    generator: createGeneratorClient(fonts),
+    session,
+    designs,
+    printer,
+  });
+  const accountDeletion = new AccountDeletionStore({
+    ...services,
+    session,
+    designs,
+    clearFeatureData(userId) {
+      editor.clear(userId);
+      printer.reset();
+      services.fileDelivery.clearCache();
+    },
+  });
+  return { designs, editor, accountDeletion, network, fonts, printer, session, exportSettings };
 }
 
 export type Stores = ReturnType<typeof createStores>;

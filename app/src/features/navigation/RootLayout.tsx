@@ -7,6 +7,7 @@ import { useTheme } from '../../ui/theme';
 import { UiProvider } from '../../ui/UiProvider';
 import { useUiFonts } from '../../ui/useUiFonts';
 import { useSessionExpiryRedirect } from '../auth/useSessionExpiryRedirect';
+import { useForegroundSync } from '../designs/useForegroundSync';
 
 export function RootLayout() {
   const areFontsReady = useUiFonts();
@@ -29,6 +30,7 @@ function RootStack() {
   const { colors } = useTheme();
   useEffect(() => hideSplashScreen(), []);
   useSessionExpiryRedirect();
+  useForegroundSync();
 
   // No screen is a native modal, which on iOS would cover sheets and toasts.
   return (

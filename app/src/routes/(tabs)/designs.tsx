@@ -1,0 +1,1 @@
+export { DesignsScreen as default } from '../../features/designs/DesignsScreen';

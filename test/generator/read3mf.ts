@@ -8,13 +8,29 @@ const UNIT_NAMES = new Map([
   [lib3mf.eModelUnit.Inch, 'inch'],
 ]);
 
+/** The objects of the current read. WebAssembly memory is not garbage collected. */
+const handles = [];
+
+function track(handle) {
+  handles.push(handle);
+  return handle;
+}
+
 /**
  * Reads a 3MF file with lib3mf in strict mode, and throws on any error or warning. Each build item
  * gives one object, whose parts are its components or its own mesh, in the file's unit.
  */
 export function read3mf(bytes) {
-  const model = new lib3mf.CWrapper().CreateModel();
-  const reader = model.QueryReader('3mf');
+  try {
+    return readPackage(bytes);
+  } finally {
+    for (const handle of handles.splice(0).reverse()) handle.delete();
+  }
+}
+
+function readPackage(bytes) {
+  const model = track(track(new lib3mf.CWrapper()).CreateModel());
+  const reader = track(model.QueryReader('3mf'));
   reader.SetStrictModeActive(true);
   lib3mf.FS.writeFile(FILE_PATH, bytes);
   reader.ReadFromFile(FILE_PATH);
@@ -22,9 +38,9 @@ export function read3mf(bytes) {
     throw new Error(`lib3mf warning: ${JSON.stringify(reader.GetWarning(0))}`);
 
   const objects = [];
-  for (const items = model.GetBuildItems(); items.MoveNext();) {
-    const object = items.GetCurrent().GetObjectResource();
-    const parts = listMeshIds(model, object).map((id) => readPart(model, model.GetMeshObjectByID(id)));
+  for (const items = track(model.GetBuildItems()); items.MoveNext();) {
+    const object = track(track(items.GetCurrent()).GetObjectResource());
+    const parts = listMeshIds(model, object).map((id) => readPart(model, track(model.GetMeshObjectByID(id))));
     objects.push({ name: object.GetName(), parts });
   }
   return {
@@ -36,9 +52,9 @@ export function read3mf(bytes) {
 
 function listMeshIds(model, object) {
   if (object.IsMeshObject()) return [object.GetResourceID()];
-  const parent = model.GetComponentsObjectByID(object.GetResourceID());
+  const parent = track(model.GetComponentsObjectByID(object.GetResourceID()));
   return Array.from({ length: parent.GetComponentCount() }, (_, index) =>
-    parent.GetComponent(index).GetObjectResourceID(),
+    track(parent.GetComponent(index)).GetObjectResourceID(),
   );
 }
 
@@ -55,25 +71,25 @@ function readPart(model, meshObject) {
 function readColor(model, meshObject) {
   const property = meshObject.GetObjectLevelProperty();
   if (!property.return) return null;
-  const color = model.GetColorGroupByID(property.UniqueResourceID).GetColor(property.PropertyID);
+  const color = track(
+    track(model.GetColorGroupByID(property.UniqueResourceID)).GetColor(property.PropertyID),
+  );
   return `#${Buffer.from([color.get_Red(), color.get_Green(), color.get_Blue()]).toString('hex').toUpperCase()}`;
 }
 
 function readMesh(meshObject) {
   const positions = new Float32Array(3 * meshObject.GetVertexCount());
   for (let index = 0; 3 * index < positions.length; index++) {
-    const vertex = meshObject.GetVertex(index);
+    const vertex = track(meshObject.GetVertex(index));
     positions.set(
       [vertex.get_Coordinates0(), vertex.get_Coordinates1(), vertex.get_Coordinates2()],
       3 * index,
     );
-    vertex.delete();
   }
   const indices = new Uint32Array(3 * meshObject.GetTriangleCount());
   for (let index = 0; 3 * index < indices.length; index++) {
-    const triangle = meshObject.GetTriangle(index);
+    const triangle = track(meshObject.GetTriangle(index));
     indices.set([triangle.get_Indices0(), triangle.get_Indices1(), triangle.get_Indices2()], 3 * index);
-    triangle.delete();
   }
   return { positions, indices };
 }

@@ -15,7 +15,10 @@ const REPAIR_COUNTERS =
  * Slices an exported file where it lies on a 256 mm bed. With `supports`, the slicer adds them
  * wherever it finds an overhang that it cannot bridge.
  */
-export function sliceFile(file, { extruderCount = 1, layerHeightMm = 0.2, supports = false } = {}) {
+export function sliceFile(
+  file,
+  { extruderCount = 1, layerHeightMm = 0.2, supports = false, rotationXDegrees = 0 } = {},
+) {
   return withTemporaryCopy(file, async (inputPath) => {
     const outputPath = `${inputPath}.gcode`;
     const nozzleDiameters = Array(extruderCount).fill(0.4).join();
@@ -23,6 +26,7 @@ export function sliceFile(file, { extruderCount = 1, layerHeightMm = 0.2, suppor
       ...['--export-gcode', inputPath, '--output', outputPath, '--dont-arrange', '--bed-shape', BED_SHAPE],
       ...['--layer-height', layerHeightMm, '--first-layer-height', layerHeightMm],
       ...['--nozzle-diameter', nozzleDiameters, '--skirts', 0],
+      ...(rotationXDegrees ? ['--rotate-x', rotationXDegrees, '--center', '128,128'] : []),
       ...(supports ? ['--support-material', '--support-material-auto', '--dont-support-bridges'] : []),
     ]);
     return parseLayers(await readFile(outputPath, 'utf8'));

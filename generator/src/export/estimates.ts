@@ -8,8 +8,8 @@ const PLA_GRAMS_PER_MM3 = 1.24 / 1000;
 
 /** Compressed sizes, averaged over the templates. Coordinates in inches have more digits. */
 const BYTES_PER_TRIANGLE = {
-  '3mf': { mm: 14, cm: 14, inch: 16 },
-  obj: { mm: 12, cm: 12, inch: 14 },
+  '3mf': { mm: 10, cm: 10, inch: 12 },
+  obj: { mm: 8, cm: 8, inch: 10 },
 };
 const ARCHIVE_OVERHEAD_BYTES = { '3mf': 1600, obj: 400 };
 
@@ -17,7 +17,7 @@ function listParts(model: Model): Part[] {
   return model.pieces.flatMap((piece) => piece.parts);
 }
 
-/** Counts the triangles of the parts, as 3MF and OBJ hold them. */
+/** Counts the triangles of the parts, as 3MF and OBJ hold them. The fused solid's count differs. */
 export function countModelTriangles(model: Model): number {
   return listParts(model).reduce((total, part) => total + countTriangles(part.mesh), 0);
 }

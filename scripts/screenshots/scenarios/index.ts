@@ -1,6 +1,18 @@
 import type { Scenario } from '../scenario';
+import { accountScenarios } from './account';
+import { authScenarios } from './auth';
+import { exportScenarios } from './export';
+import { designsScenarios } from './designs';
 import { galleryScenarios } from './gallery';
 import { licencesScenarios } from './licences';
 import { printerScenarios } from './printer';
 
-export const SCENARIOS: Scenario[] = [...galleryScenarios, ...printerScenarios, ...licencesScenarios];
+export const SCENARIOS: Scenario[] = [
+  ...galleryScenarios,
+  ...authScenarios,
+  ...designsScenarios,
+  ...accountScenarios,
+  ...printerScenarios,
+  ...licencesScenarios,
+  ...exportScenarios,
+];

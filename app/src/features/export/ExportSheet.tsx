@@ -1,3 +1,4 @@
+import type { DesignIssue } from '@label-designer/generator/design/issue';
 import type { Model } from '@label-designer/generator/model/model';
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
@@ -7,6 +8,7 @@ import { useStores } from '../../AppContext';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { RADIUS } from '../../ui/theme';
+import type { EditorDocument } from '../editor/EditorDocument';
 import { ModelThumbnail } from '../thumbnail/ModelThumbnail';
 import { formatBoxSize } from '../viewport/formatSize';
 import { EarlierExports } from './EarlierExports';
@@ -15,18 +17,30 @@ import { ExportFooter } from './ExportFooter';
 import { ExportOptionsForm } from './ExportOptionsForm';
 import { prepareLabelSource } from './labelSource';
 import { PrintAdvice } from './PrintAdvice';
-import { useExportStore } from './useExportStore';
+import { useExportStore, type PrepareDocumentSource } from './useExportStore';
+
+/** What the sheet exports, and how it presents it. */
+export interface ExportSubject {
+  /** Must keep its identity between renders: a new function restarts the export. */
+  prepareSource: PrepareDocumentSource;
+  subtitle: string;
+  /** The label that the picture and the advice show. */
+  model: Model | null;
+  warnings: DesignIssue[];
+}
 
 interface ExportSheetProps {
   isOpen: boolean;
   onClose: () => void;
+  /** The default is the label in the Editor. */
+  subject?: ExportSubject;
 }
 
 /** Exports the design that is open in the Editor. The caller makes sure that the user is signed in. */
-export const ExportSheet = observer(function ExportSheet({ isOpen, onClose }: ExportSheetProps) {
+export const ExportSheet = observer(function ExportSheet({ isOpen, onClose, subject }: ExportSheetProps) {
   const { editor, exportSettings, session } = useStores();
   const editorDocument = editor.document;
-  const store = useExportStore(editorDocument, isOpen, prepareLabelSource);
+  const store = useExportStore(editorDocument, isOpen, subject?.prepareSource ?? prepareLabelSource);
 
   // An expired session opens Sign-in, which the sheet would cover.
   const hasSessionEnded = isOpen && session.user === null;
@@ -35,8 +49,8 @@ export const ExportSheet = observer(function ExportSheet({ isOpen, onClose }: Ex
   }, [hasSessionEnded, onClose]);
 
   if (!editorDocument) return null;
-  const { designId, name, preview, printCheck } = editorDocument;
-  const { model } = preview;
+  const { designId } = editorDocument;
+  const { subtitle, model, warnings } = subject ?? describeLabel(editorDocument);
 
   function openPrinter() {
     onClose();
@@ -48,7 +62,7 @@ export const ExportSheet = observer(function ExportSheet({ isOpen, onClose }: Ex
       isOpen={store !== null}
       onClose={onClose}
       title="Export"
-      subtitle={model ? `${name} · ${formatBoxSize(model.labelBox)}` : name}
+      subtitle={subtitle}
       leading={model && <ModelThumbnail model={model} style={styles.thumbnail} />}
       footer={store && <ExportFooter store={store} designId={designId} />}
     >
@@ -60,7 +74,7 @@ export const ExportSheet = observer(function ExportSheet({ isOpen, onClose }: Ex
           message="It is a flush inlay, so only its colour sets it apart. Choose 3MF to keep it."
         />
       )}
-      {printCheck.warnings?.map(({ message }) => (
+      {warnings.map(({ message }) => (
         <Notice key={message} kind="warning" title="Check before printing" message={message} />
       ))}
       <ExportEstimates {...store?.estimate} />
@@ -69,6 +83,11 @@ export const ExportSheet = observer(function ExportSheet({ isOpen, onClose }: Ex
     </Sheet>
   );
 });
+
+function describeLabel({ name, preview: { model }, printCheck }: EditorDocument) {
+  const subtitle = model ? `${name} · ${formatBoxSize(model.labelBox)}` : name;
+  return { subtitle, model, warnings: printCheck.warnings ?? [] };
+}
 
 function hasInlay({ params, letters }: Model): boolean {
   return params.embossMode === 'engraved' && params.inlay && letters.length > 0;

@@ -1,15 +1,15 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useServices, useStores } from '../../AppContext';
 import type { EditorDocument } from '../editor/EditorDocument';
 import type { PrepareSource } from './exportSource';
 import { ExportStore } from './ExportStore';
 
-type PrepareDocumentSource = (
+export type PrepareDocumentSource = (
   editorDocument: EditorDocument,
   signal: AbortSignal,
 ) => ReturnType<PrepareSource>;
 
-/** Returns a new store for each opening of a sheet, and `null` while it is closed. */
+/** Returns a new store for each opening of a sheet, and `null` while it is closed. `prepareSource` must keep its identity. */
 export function useExportStore(
   editorDocument: EditorDocument | null,
   isOpen: boolean,
@@ -19,11 +19,12 @@ export function useExportStore(
   const { designs, exportSettings, printer } = useStores();
   const [store, setStore] = useState<ExportStore | null>(null);
 
-  const createStore = useEffectEvent((openDocument: EditorDocument) => {
-    const { designId } = openDocument;
+  useEffect(() => {
+    if (!isOpen || !editorDocument) return undefined;
+    const { designId } = editorDocument;
     const uploads = designs.library?.exports;
-    return new ExportStore({
-      prepareSource: (signal) => prepareSource(openDocument, signal),
+    const openStore = new ExportStore({
+      prepareSource: (signal) => prepareSource(editorDocument, signal),
       getOptions: () => ({
         format: exportSettings.format,
         unit: exportSettings.unit,
@@ -36,17 +37,12 @@ export function useExportStore(
               uploads.queueUpload({ designId, format, extension, fileName: name, triangles, data: bytes })
           : null,
     });
-  });
-
-  useEffect(() => {
-    if (!isOpen || !editorDocument) return undefined;
-    const openStore = createStore(editorDocument);
     setStore(openStore);
     return () => {
       openStore.dispose();
       setStore(null);
     };
-  }, [isOpen, editorDocument]);
+  }, [isOpen, editorDocument, prepareSource, designs, exportSettings, printer, fileDelivery]);
 
   return isOpen ? store : null;
 }

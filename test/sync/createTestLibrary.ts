@@ -1,3 +1,4 @@
+import { createDesignRef } from '@label-designer/app/src/features/designs/design/revision';
 import {
   DesignLibrary,
   type LibraryDependencies,
@@ -43,4 +44,42 @@ export function createTestLibrary(overrides: Partial<LibraryDependencies> = {}, 
     ...overrides,
   };
   return { ...dependencies, dependencies, library: new DesignLibrary(userId, dependencies) };
+}
+
+/** Saves a new design whose text is its name, and returns the result. */
+export function saveNewDesign(library: DesignLibrary, name = 'Desk sign') {
+  return library.saveDesign({ name, content: createContent(name), ref: null });
+}
+
+export function saveText(library: DesignLibrary, designId: string, text: string) {
+  const ref = createDesignRef(library.getDesign(designId));
+  return library.saveDesign({ name: text, content: createContent(text), ref });
+}
+
+/** "name: text" for each listed design, sorted. */
+export function listDesigns(library: DesignLibrary): string[] {
+  return library.records.map(({ id, name }) => `${name}: ${library.getDesign(id)?.params.text}`).sort();
+}
+
+/** Goes online, syncs, and goes offline again, so that the test decides the order of requests. */
+export async function syncOnce({ library, networkStatus }): Promise<void> {
+  networkStatus.setOnline(true);
+  await library.sync.requestSync();
+  networkStatus.setOnline(false);
+}
+
+/** Two offline devices that hold the same synced design. The tablet's clock is an hour ahead. */
+export async function createSyncedDevices() {
+  const phone = createTestLibrary();
+  const { fileStore } = phone;
+  const tablet = createTestLibrary({ fileStore, getTime: () => Date.now() + 3_600_000 });
+  const designId = saveNewDesign(phone.library).design.id;
+  await syncOnce(phone);
+  await syncOnce(tablet);
+  return { phone, tablet, fileStore, designId };
+}
+
+export async function listServerKeys(fileStore): Promise<string[]> {
+  const entries = await fileStore.listFiles(USER_ID, `users/${USER_ID}/`);
+  return entries.filter(({ deleted }) => !deleted).map(({ key }) => key);
 }

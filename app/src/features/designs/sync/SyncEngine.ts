@@ -36,7 +36,11 @@ export class SyncEngine {
   /** Resolves after a pass that began after this call, or at once when offline. Never rejects. */
   requestSync(): Promise<void> {
     this.isPassRequested = true;
-    if (this.canRun()) this.runningPasses ??= this.runRequestedPasses();
+    if (!this.runningPasses && this.canRun()) {
+      // The passes start after this assignment, so that nothing they call can start a second series.
+      this.runningPasses = Promise.resolve().then(() => this.runRequestedPasses());
+      runInAction(() => (this.isSyncing = true));
+    }
     return this.runningPasses ?? Promise.resolve();
   }
 
@@ -69,7 +73,6 @@ export class SyncEngine {
   }
 
   private async runRequestedPasses(): Promise<void> {
-    runInAction(() => (this.isSyncing = true));
     do {
       this.isPassRequested = false;
       this.clearErrors();

@@ -4,6 +4,7 @@ import type { FileEntry } from '@label-designer/api/files';
 import { runInAction } from 'mobx';
 import pMap from 'p-map';
 import {
+  applyEdit,
   createSyncedRecord,
   type DesignRecord,
   hasUnsyncedEdits,
@@ -39,9 +40,11 @@ export async function pullDesigns(
 /** Returns the ids of the designs to download. */
 function applyListing(repository: DesignRepository, entries: FileEntry[]): string[] {
   const changedEntries: { id: string; time: number }[] = [];
+  const unlistedIds = new Set(repository.listRecords().map(({ id }) => id));
   for (const entry of entries) {
     const id = parseFileKey(entry.key)?.id;
     if (id === undefined) continue;
+    unlistedIds.delete(id);
     const record = repository.getRecord(id);
     if (entry.deleted) {
       if (record && record.pendingOperation !== 'delete') applyTombstone(repository, record, entry.etag);
@@ -49,6 +52,7 @@ function applyListing(repository: DesignRepository, entries: FileEntry[]): strin
       changedEntries.push({ id, time: Date.parse(entry.updatedAt) });
     }
   }
+  for (const id of unlistedIds) requeueLostDesign(repository, id);
   return changedEntries.sort((first, second) => second.time - first.time).map(({ id }) => id);
 }
 
@@ -61,6 +65,15 @@ function applyTombstone(repository: DesignRepository, record: DesignRecord, tomb
     repository.writeConflictCopy(design, 'deleted');
   }
   repository.writeRecord({ ...record, pendingOperation: 'delete' });
+}
+
+/** A synced design with neither a file nor a tombstone means that the server was restored from a backup. */
+function requeueLostDesign(repository: DesignRepository, id: string): void {
+  const record = repository.getRecord(id);
+  const design = repository.getDesign(id);
+  if (!record || !design || record.pendingOperation) return;
+  // It counts as an edit, in case another device uploads a different version first.
+  repository.writeRecord({ ...applyEdit(record, design, design), baseEtag: null });
 }
 
 function applyDownload(repository: DesignRepository, remote: RemoteDesign): void {

@@ -43,7 +43,7 @@ async function putDesign(
 
   const record = rebaseRecord(repository.getRecord(id) ?? sentRecord, etag, computeRevision(design));
   const isUnchanged = record.body === body && record.pendingOperation === 'put';
-  repository.writeRecord(isUnchanged ? { ...record, pendingOperation: null } : record);
+  repository.writeRecord(isUnchanged ? { ...record, pendingOperation: null, replacedRevisions: [] } : record);
 }
 
 /** The record goes last, so that an interrupted deletion is repeated. */

@@ -22,8 +22,12 @@ export async function deleteExpiredRows(database: Database, now: Date): Promise<
   await database
     .deleteFrom('fileChunks')
     .where('createdAt', '<=', addSeconds(now, -UNUSED_CHUNK_LIFETIME_SECONDS))
-    .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('files').select('key').whereRef('files.contentId', '=', 'fileChunks.contentId'))),
+    .where((chunk) =>
+      chunk.not(
+        chunk.exists(
+          chunk.selectFrom('files').select('key').whereRef('files.contentId', '=', 'fileChunks.contentId'),
+        ),
+      ),
     )
     .execute();
 }

@@ -21,7 +21,7 @@ export class MailQueue {
 
   constructor(
     private readonly mailer: Mailer,
-    private readonly logger: FastifyBaseLogger,
+    private readonly logger: Pick<FastifyBaseLogger, 'error'>,
   ) {}
 
   /** Cancels the retries of an earlier message with the same recipient and `topic`, whose code is void. */

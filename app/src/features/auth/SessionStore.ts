@@ -19,11 +19,16 @@ interface SessionDependencies {
   keyValueStore: KeyValueStore;
 }
 
+interface IdToken {
+  value: string;
+  receivedTime: number;
+}
+
 /** The state of one sign-in. Its identity tells a late response whether its sign-in is still current. */
 interface SignIn {
   readonly user: User;
-  idToken?: { value: string; receivedTime: number };
-  pendingRefresh?: Promise<string>;
+  idToken?: IdToken;
+  pendingRefresh?: Promise<IdToken>;
 }
 
 export interface SessionExpiry {
@@ -61,15 +66,8 @@ export class SessionStore {
   }
 
   /** Takes effect on the device at once. The server is told if it can be reached. */
-  async signOut(): Promise<void> {
-    const { authClient, tokenStore } = this.dependencies;
-    const refreshTokenRead = tokenStore.getRefreshToken().catch(() => null);
-    this.forgetUser(null);
-    const refreshToken = await refreshTokenRead;
-    if (refreshToken === null) return;
-    authClient.logOut(refreshToken).catch(() => undefined);
-    // Without the stored user, a refresh token that could not be removed is never read again.
-    await tokenStore.removeRefreshToken().catch(() => undefined);
+  signOut(): Promise<void> {
+    return this.endSession(null);
   }
 
   /** Deletes the account on the server, then signs out. */
@@ -100,31 +98,29 @@ export class SessionStore {
 
     const idToken = await this.getIdToken(signIn);
     try {
-      return await request(idToken);
+      return await request(idToken.value);
     } catch (error) {
       if (!isRejection(error)) throw error;
     }
 
-    if (signIn.idToken?.value === idToken) signIn.idToken = undefined;
+    if (signIn.idToken === idToken) signIn.idToken = undefined;
     const refreshedIdToken = await this.getIdToken(signIn);
     try {
-      return await request(refreshedIdToken);
+      return await request(refreshedIdToken.value);
     } catch (error) {
-      throw isRejection(error) ? this.expireSignIn(signIn, error) : error;
+      // A token that aged out during a slow or suspended request says nothing about its session.
+      throw isRejection(error) && isFresh(refreshedIdToken) ? this.expireSignIn(signIn, error) : error;
     }
   }
 
-  private async getIdToken(signIn: SignIn): Promise<string> {
+  private async getIdToken(signIn: SignIn): Promise<IdToken> {
     this.assertCurrent(signIn);
-    // The age of the token, unlike its `expiresAt`, does not depend on the phone's clock being right.
-    if (signIn.idToken && Date.now() - signIn.idToken.receivedTime < ID_TOKEN_REUSE_MS) {
-      return signIn.idToken.value;
-    }
+    if (signIn.idToken && isFresh(signIn.idToken)) return signIn.idToken;
     signIn.pendingRefresh ??= this.refreshIdToken(signIn).finally(() => (signIn.pendingRefresh = undefined));
     return signIn.pendingRefresh;
   }
 
-  private async refreshIdToken(signIn: SignIn): Promise<string> {
+  private async refreshIdToken(signIn: SignIn): Promise<IdToken> {
     const { authClient, tokenStore } = this.dependencies;
     // Read on every refresh, because another browser tab may have rotated the token.
     const refreshToken = await tokenStore.getRefreshToken();
@@ -144,19 +140,28 @@ export class SessionStore {
     await tokenStore.setRefreshToken(session.refreshToken);
     this.assertCurrent(signIn);
     signIn.idToken = { value: session.idToken, receivedTime: Date.now() };
-    return session.idToken;
+    return signIn.idToken;
   }
 
   /** Ends `signIn` after the server's `rejection`. Returns the error for the requests that it interrupts. */
   private expireSignIn(signIn: SignIn, rejection?: unknown): unknown {
     const isAccountDeleted = hasErrorCode(rejection, 'account_deleted');
-    if (signIn === this.currentSignIn) this.forgetUser({ email: signIn.user.email, isAccountDeleted });
+    if (signIn === this.currentSignIn) void this.endSession({ email: signIn.user.email, isAccountDeleted });
     return isAccountDeleted ? rejection : createSignedOutError();
   }
 
-  private forgetUser(expiry: SessionExpiry | null): void {
-    this.dependencies.keyValueStore.remove(USER_KEY);
+  /** Never rejects: without the stored user, a refresh token that is left behind is never read again. */
+  private async endSession(expiry: SessionExpiry | null): Promise<void> {
+    const { authClient, tokenStore, keyValueStore } = this.dependencies;
     this.setState(null, expiry);
+    try {
+      keyValueStore.remove(USER_KEY);
+      const refreshToken = await tokenStore.getRefreshToken();
+      if (refreshToken !== null) authClient.logOut(refreshToken).catch(() => undefined);
+      await tokenStore.removeRefreshToken();
+    } catch (error) {
+      console.warn('Removing the stored session failed', error);
+    }
   }
 
   private assertCurrent(signIn: SignIn): void {
@@ -167,6 +172,11 @@ export class SessionStore {
     this.currentSignIn = signIn;
     this.expiry = expiry;
   }
+}
+
+/** The age of a token, unlike its `expiresAt`, does not depend on the phone's clock being right. */
+function isFresh(idToken: IdToken): boolean {
+  return Date.now() - idToken.receivedTime < ID_TOKEN_REUSE_MS;
 }
 
 function isRejection(error: unknown): boolean {

@@ -38,6 +38,10 @@ export async function sendRequest(request: HttpRequest): Promise<HttpResponse> {
   );
 
   if (!response.ok) throw createResponseError(response, responseBody);
+  // A captive portal or a misplaced web page answers 200 to anything, which must not pass for a deletion.
+  if (method === 'DELETE' && response.status !== 204) {
+    throw new ApiError('unavailable', `DELETE returned status ${response.status}, not 204`);
+  }
   return { headers: response.headers, body: responseBody };
 }
 

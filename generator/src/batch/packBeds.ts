@@ -6,6 +6,12 @@ export interface PackableLabel extends BedSize {
   triangleCount: number;
 }
 
+/**
+ * The limit on the triangles of a bed's parts. Fusing parts for STL adds 4 triangles for each
+ * raised island, which has at least 12, so the same beds stay within the limit in every format.
+ */
+const MAX_BED_TRIANGLE_COUNT = (MAX_TRIANGLE_COUNT * 3) / 4;
+
 /** Moves `labels` towards the bed's centre, where it is most evenly heated, along each axis that is clear. */
 function centerLabels<Label extends BedRectangle>(
   labels: Label[],
@@ -48,7 +54,7 @@ function fillBed<Label extends PackableLabel>(
     const label = labels[index];
     const shelf = freeShelves.find(({ widthMm }) => widthMm >= label.widthMm);
     triangleCount += label.triangleCount;
-    if (!shelf || (triangleCount > MAX_TRIANGLE_COUNT && bed.length > 0)) break;
+    if (!shelf || (triangleCount > MAX_BED_TRIANGLE_COUNT && bed.length > 0)) break;
     bed.push({ ...label, xMm: shelf.xMm, yMm: shelf.yMm + (shelf.depthMm - label.depthMm) / 2 });
     shelf.xMm += label.widthMm + LABEL_GAP_MM;
     shelf.widthMm -= label.widthMm + LABEL_GAP_MM;

@@ -1,6 +1,7 @@
 import type { Scenario } from '../scenario';
 import { accountScenarios } from './account';
 import { authScenarios } from './auth';
+import { editorScenarios } from './editor';
 import { exportScenarios } from './export';
 import { designsScenarios } from './designs';
 import { galleryScenarios } from './gallery';
@@ -9,6 +10,7 @@ import { printerScenarios } from './printer';
 
 export const SCENARIOS: Scenario[] = [
   ...galleryScenarios,
+  ...editorScenarios,
   ...authScenarios,
   ...designsScenarios,
   ...accountScenarios,

@@ -1,4 +1,4 @@
-import { makeAutoObservable, observable } from 'mobx';
+import { action, makeAutoObservable, observable } from 'mobx';
 import type { KeyValueStore } from '../../services/KeyValueStore';
 import { type Draft, parseDraft, serializeDraft } from './draft';
 
@@ -18,7 +18,12 @@ export class DraftStore {
       const draft = parseDraft(keyValueStore.getString(key) ?? '');
       if (draft) this.draftsById.set(draft.id, draft);
     }
-    makeAutoObservable<this, 'keyValueStore' | 'getUserId'>(this, { keyValueStore: false, getUserId: false });
+    makeAutoObservable<this, 'keyValueStore' | 'getUserId'>(this, {
+      keyValueStore: false,
+      getUserId: false,
+      put: action,
+      remove: action,
+    });
   }
 
   /** The signed-in user's drafts and those made as a guest, newest first. */

@@ -9,23 +9,24 @@ import { TextSample } from '../../../fonts/TextSample';
 import { computeTileOffset, Tile, TILE_GAP, TILE_PICTURE_HEIGHT } from '../../controls/Tile';
 import { useDocumentValue, useEditor, useParam } from '../../EditorContext';
 import { FontSheet } from './FontSheet';
-import { getSampleText } from './getSampleText';
+import { getTileText } from './getTileText';
 
 const TILE_WIDTH = 88;
-const TILE_SAMPLE_LENGTH = 8;
-const SHEET_SAMPLE_LENGTH = 24;
+const EMPTY_TEXT_SAMPLE = 'Abc';
 
 /** The list is virtualised because each tile that it renders loads a font. */
 export const FontPicker = observer(function FontPicker() {
   const { document } = useEditor();
   const fontId = useParam('fontId');
   // The previewed text, unlike the typed one, does not change with each keystroke.
-  const previewedText = useDocumentValue(({ preview, params }) => (preview.model?.params ?? params).text);
+  const sampleText = useDocumentValue(
+    ({ preview, params }) => (preview.model?.params ?? params).text.trim() || EMPTY_TEXT_SAMPLE,
+  );
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const list = useRef<FlatList>(null);
   const tileWidth = TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale);
   const itemLength = tileWidth + TILE_GAP;
-  const tileText = getSampleText(previewedText, TILE_SAMPLE_LENGTH);
+  const tileText = getTileText(sampleText);
 
   function scrollToFont(id: string) {
     const index = LABEL_FONTS.findIndex((font) => font.id === id);
@@ -82,7 +83,7 @@ export const FontPicker = observer(function FontPicker() {
       <IconButton icon={LayoutList} label="All fonts" variant="filled" onPress={openSheet} />
       <FontSheet
         isOpen={isSheetOpen}
-        sampleText={getSampleText(previewedText, SHEET_SAMPLE_LENGTH)}
+        sampleText={sampleText}
         selectedFontId={fontId}
         onSelect={selectFromSheet}
         onClose={() => setIsSheetOpen(false)}

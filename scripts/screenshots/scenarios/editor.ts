@@ -1,0 +1,165 @@
+import type { Page } from 'playwright-core';
+import { TEST_EMAILS, TEST_PASSWORD } from '../../../test/standIns/StubAuthClient';
+import type { Scenario } from '../scenario';
+
+const FONT_FILES = /\.(otf|ttf)\b/;
+/** What a phone's keyboard leaves of the window. A browser on a desktop shows no keyboard. */
+const WINDOW_ABOVE_KEYBOARD = { width: 390, height: 508 };
+
+const pressButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).click();
+const selectOption = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
+const typeText = (page: Page, text: string) => page.getByLabel('Label text').fill(text);
+const waitUntilReady = (page: Page) => page.getByRole('button', { name: 'Ready to print' }).waitFor();
+
+async function openTemplate(page: Page, templateName: string): Promise<void> {
+  await pressButton(page, templateName);
+  await waitUntilReady(page);
+}
+
+/** Leaves every further request for a font unanswered. */
+async function stallFonts(page: Page): Promise<void> {
+  await page.route(FONT_FILES, () => undefined);
+}
+
+async function openNameSheet(page: Page): Promise<void> {
+  await openTemplate(page, 'Name plate');
+  await pressButton(page, 'Save');
+  await page.getByLabel('Email', { exact: true }).fill(TEST_EMAILS.maker);
+  await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
+  await pressButton(page, 'Sign in');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Desk sign');
+}
+
+async function thinLetters(page: Page): Promise<void> {
+  await typeText(page, 'Wilhelmina');
+  await page.getByLabel('Font size in mm').fill('4');
+  await page.getByRole('button', { name: /to check$/ }).waitFor();
+}
+
+function defineScenario(
+  name: string,
+  templateName: string,
+  run?: Scenario['run'],
+  isMainScreen = false,
+): Scenario {
+  return {
+    name: `editor-${name}`,
+    isMainScreen,
+    async run(page) {
+      await openTemplate(page, templateName);
+      await run?.(page);
+    },
+  };
+}
+
+export const editorScenarios: Scenario[] = [
+  {
+    name: 'editor-first-load',
+    async run(page) {
+      await stallFonts(page);
+      await pressButton(page, 'Keychain');
+    },
+  },
+  defineScenario('text', 'Keychain', undefined, true),
+  defineScenario('text-options', 'Pet tag', async (page) => {
+    await pressButton(page, 'More room for settings');
+    await pressButton(page, 'Spacing, depth and position');
+    await page.getByRole('slider', { name: 'Move up' }).scrollIntoViewIfNeeded();
+  }),
+  defineScenario('fonts', 'Keychain', (page) => pressButton(page, 'All fonts')),
+  defineScenario('icons', 'Keychain', (page) => pressButton(page, 'Add an icon')),
+  defineScenario('sections-closed', 'Keychain', (page) => pressButton(page, 'Text'), true),
+  defineScenario('shape', 'Pet tag', (page) => pressButton(page, /^Shape/), true),
+  defineScenario('shape-brick', 'Brick label', (page) => pressButton(page, /^Shape/)),
+  defineScenario('mounting', 'Name plate', (page) => pressButton(page, /^Mounting/)),
+  defineScenario('structure', 'Plant label', (page) => pressButton(page, /^Support/)),
+  defineScenario('colors', 'Keychain', (page) => pressButton(page, /^Colours/), true),
+  defineScenario('colors-custom', 'Keychain', async (page) => {
+    await pressButton(page, /^Colours/);
+    await pressButton(page, 'Custom colour');
+    await page.getByLabel('Hex code').fill('#0F766E');
+  }),
+  defineScenario('one-nozzle', 'Keychain', async (page) => {
+    await pressButton(page, /^Colours/);
+    await page.getByRole('switch', { name: 'Preview with one nozzle' }).click();
+    await page.getByRole('button', { name: /^Make many/ }).scrollIntoViewIfNeeded();
+  }),
+  defineScenario('engraved', 'Name plate', (page) => selectOption(page, 'Engraved')),
+  defineScenario('braille', 'Braille tag'),
+  defineScenario('qr-link', 'QR code stand'),
+  defineScenario('qr-wifi', 'Wi-Fi stand', (page) => pressButton(page, 'More room for settings')),
+  defineScenario('qr-required', 'QR code stand', async (page) => {
+    await page.getByLabel('Web address').fill('');
+    await page.getByText('Payload required').scrollIntoViewIfNeeded();
+  }),
+  defineScenario('keyboard', 'Keychain', async (page) => {
+    await page.setViewportSize(WINDOW_ABOVE_KEYBOARD);
+    await typeText(page, 'Annabel');
+  }),
+  defineScenario('rebuilding', 'Keychain', async (page) => {
+    await stallFonts(page);
+    await typeText(page, 'Anna 安娜');
+    await page.getByLabel('Updating the model').waitFor();
+  }),
+  defineScenario(
+    'error',
+    'Plant label',
+    (page) => typeText(page, 'Basil, sown on the third of April, water every second morning'),
+    true,
+  ),
+  defineScenario(
+    'error-in-closed-section',
+    'Name plate',
+    async (page) => {
+      await pressButton(page, /^Shape/);
+      await page.getByLabel('Width in mm').fill('30');
+      await page.getByRole('alert').waitFor();
+    },
+    true,
+  ),
+  defineScenario('warning', 'Keychain', thinLetters),
+  defineScenario('warning-list', 'Keychain', async (page) => {
+    await thinLetters(page);
+    await pressButton(page, /to check$/);
+  }),
+  defineScenario('ready-list', 'Keychain', (page) => pressButton(page, 'Ready to print')),
+  defineScenario(
+    'dimensions',
+    'Name plate',
+    (page) => page.getByRole('switch', { name: 'Show Dimensions' }).click(),
+    true,
+  ),
+  { name: 'editor-naming', run: openNameSheet },
+  {
+    name: 'editor-saved',
+    async run(page) {
+      await openNameSheet(page);
+      await pressButton(page, 'Save design');
+    },
+  },
+  defineScenario('offline', 'Keychain', async (page) => {
+    await page.waitForLoadState('networkidle');
+    await page.context().setOffline(true);
+  }),
+  {
+    name: 'editor-3d-unavailable',
+    async run(page) {
+      await page.evaluate('HTMLCanvasElement.prototype.getContext = () => null; undefined');
+      await openTemplate(page, 'Keychain');
+    },
+  },
+  {
+    name: 'gallery-drafts',
+    async run(page) {
+      for (const [templateName, text] of [
+        ['Plant label', 'Thyme'],
+        ['Keychain', 'Grandad'],
+      ]) {
+        await openTemplate(page, templateName);
+        await typeText(page, text);
+        await pressButton(page, 'Back');
+      }
+    },
+  },
+];

@@ -11,7 +11,6 @@ export function createRecordingSurface() {
     /** The `ViewportContent` of the last frame. */
     getContent: () => recording.scene?.userData.content,
     getModel: () => recording.getContent()?.model,
-    getCameraDistance: () => recording.camera.userData.distance,
   };
 
   function RecordingSurface({ onRendererCreate }: RenderSurfaceProps) {

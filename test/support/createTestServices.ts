@@ -4,6 +4,7 @@ import { InMemoryBlobStore } from '../../dev/standIns/InMemoryBlobStore';
 import { InMemoryFileDelivery } from '../../dev/standIns/InMemoryFileDelivery';
 import { InMemoryFilePicker } from '../../dev/standIns/InMemoryFilePicker';
 import { InMemoryKeyValueStore } from '../../dev/standIns/InMemoryKeyValueStore';
+import { InMemoryTokenStore } from '../../dev/standIns/InMemoryTokenStore';
 import { ManualNetworkStatus } from '../../dev/standIns/ManualNetworkStatus';
 import { createRecordingSurface } from './createRecordingSurface';
 import { nodeFontFileReader } from './nodeFontFileReader';
@@ -20,6 +21,7 @@ export function createTestServices() {
     keyValueStore: new InMemoryKeyValueStore(),
     networkStatus: new ManualNetworkStatus(),
     RenderSurface: createRecordingSurface(),
+    tokenStore: new InMemoryTokenStore(),
   };
 }
 

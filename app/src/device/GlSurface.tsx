@@ -26,8 +26,10 @@ export function GlSurface({ onRendererCreate }: RenderSurfaceProps) {
     <View
       style={styles.surface}
       onLayout={({ nativeEvent: { layout } }) => {
-        // A browser reports a size of zero for a screen under another one.
-        if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
+        // A browser reports a size of zero while another screen covers this one.
+        setSize(
+          layout.width > 0 && layout.height > 0 ? { width: layout.width, height: layout.height } : null,
+        );
       }}
     >
       {size && (
@@ -43,38 +45,44 @@ export function GlSurface({ onRendererCreate }: RenderSurfaceProps) {
 
 /** The size of expo-gl's drawing buffer is fixed at creation, so a new size needs a new view. */
 function FixedSizeGlView({ size, onRendererCreate }: RenderSurfaceProps & Pick<SceneRenderer, 'size'>) {
-  const rendererRef = useRef<WebGLRenderer>(null);
+  const contextRef = useRef<{ gl: ExpoWebGLRenderingContext; renderer: WebGLRenderer }>(null);
   const [failure, setFailure] = useState<Error | null>(null);
+
   useLayoutEffect(
     () => () => {
-      rendererRef.current?.dispose();
-      rendererRef.current = null;
+      contextRef.current?.renderer.dispose();
+      contextRef.current = null;
     },
     [],
   );
 
+  function reportRenderer() {
+    if (!contextRef.current) return;
+    onRendererCreate({
+      size,
+      render(scene, camera) {
+        // The context is gone if this view was replaced and its successor has not reported yet.
+        contextRef.current?.renderer.render(scene, camera);
+        contextRef.current?.gl.endFrameEXP();
+      },
+    });
+  }
+
   function handleContextCreate(gl: ExpoWebGLRenderingContext) {
     try {
-      const renderer = createWebGlRenderer(gl);
-      rendererRef.current = renderer;
-      onRendererCreate({
-        size,
-        render(scene, camera) {
-          // The caller may draw once more before a replaced view has reported its successor.
-          if (rendererRef.current !== renderer) return;
-          renderer.render(scene, camera);
-          gl.endFrameEXP();
-        },
-      });
+      contextRef.current = { gl, renderer: createWebGlRenderer(gl) };
     } catch (cause) {
       setFailure(new Error('WebGLRenderer could not use the GL context', { cause }));
     }
+    reportRenderer();
   }
 
   if (failure) throw failure;
   return (
     <GLView
       onContextCreate={handleContextCreate}
+      // In a browser, expo-gl clears its canvas during layout.
+      onLayout={reportRenderer}
       style={{
         position: 'absolute',
         width: size.width * SUPERSAMPLING,

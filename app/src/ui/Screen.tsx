@@ -23,8 +23,8 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** Room under a focused field for its error and the button that follows it. */
-const KEYBOARD_CLEARANCE = 96;
+/** Room under a focused field for its error, a link and the button that follow it. */
+const KEYBOARD_CLEARANCE = 150;
 
 export function Screen({
   title,

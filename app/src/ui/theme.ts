@@ -19,6 +19,8 @@ export const LIGHT_THEME = {
     danger: '#B42318',
     onDanger: '#FFFFFF',
     scrim: '#16181D',
+    /** Marks on the model from the print check: a colour that few filaments have. */
+    printMark: '#FF1FB4',
     viewportCenter: '#F6F2EB',
     viewportEdge: '#E3DDD2',
   },
@@ -56,6 +58,7 @@ export const DARK_THEME: Theme = {
     danger: '#FF8A80',
     onDanger: '#16181D',
     scrim: '#000000',
+    printMark: '#FF1FB4',
     viewportCenter: '#30333C',
     viewportEdge: '#17181D',
   },

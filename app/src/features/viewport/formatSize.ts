@@ -6,7 +6,12 @@ export function formatLength(lengthMm: number): string {
   return String(roundDecimal(lengthMm, 1));
 }
 
-/** Formats the width, depth and height of `box`, such as "80 × 25 × 4.2 mm". */
-export function formatBoxSize({ min, max }: Box): string {
-  return `${max.map((end, axis) => formatLength(end - min[axis])).join(' × ')} mm`;
+/** Returns the formatted width, depth and height of a box. */
+export function listBoxLengths({ min, max }: Box): string[] {
+  return max.map((end, axis) => formatLength(end - min[axis]));
+}
+
+/** Formats the size of `box`, such as "80 × 25 × 4.2 mm". */
+export function formatBoxSize(box: Box): string {
+  return `${listBoxLengths(box).join(' × ')} mm`;
 }

@@ -39,14 +39,16 @@ export class ManifoldScope {
     return this.track(new wasm.CrossSection(polygons, 'NonZero'));
   }
 
-  /** Builds one part's `extrusions` with 3D booleans, in their order. */
+  /** Builds one part's `extrusions` with 3D booleans, in their order: one boolean for each run of one operation. */
   buildSolid(extrusions: Extrusion[]): Manifold {
     let solid = this.unite([]);
-    for (const { operation, sections } of extrusions) {
-      const layers = sections.slice(1).map((upper, index) => this.sweep(sections[index], upper));
-      const operand = this.unite(layers);
+    const layers: Manifold[] = [];
+    extrusions.forEach(({ operation, sections }, extrusionIndex) => {
+      layers.push(...sections.slice(1).map((upper, index) => this.sweep(sections[index], upper)));
+      if (extrusions[extrusionIndex + 1]?.operation === operation) return;
+      const operand = this.unite(layers.splice(0));
       solid = this.track(operation === 'add' ? solid.add(operand) : solid.subtract(operand));
-    }
+    });
     return solid;
   }
 

@@ -3,7 +3,7 @@ import { layoutBraille } from '../braille/brailleLayout';
 import { hasLetters } from '../design/applicability';
 import { LIMITS, MAX_LINE_COUNT } from '../design/limits';
 import type { DesignParams } from '../design/params';
-import { bisect } from '../plate/bisect';
+import { bisect } from './bisect';
 import type { Plate } from '../plate/plate';
 import { getMinQrSizeMm } from '../qr/qrLayout';
 import type { Task } from '../task/task';

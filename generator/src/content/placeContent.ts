@@ -1,7 +1,7 @@
 import type { DesignParams } from '../design/params';
 import { toGridUnits } from '../geometry/grid';
 import type { Point } from '../geometry/region';
-import { bisect } from '../plate/bisect';
+import { bisect } from './bisect';
 import { findOffsetSpan } from '../plate/freeArea';
 import type { Span } from '../plate/freeSpan';
 import type { Plate } from '../plate/plate';

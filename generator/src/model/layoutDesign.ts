@@ -6,7 +6,7 @@ import { LIMITS } from '../design/limits';
 import type { Shape } from '../design/options';
 import type { DesignParams } from '../design/params';
 import type { Point } from '../geometry/region';
-import { bisect } from '../plate/bisect';
+import { bisect } from '../content/bisect';
 import { layoutPlate } from '../plate/layoutPlate';
 import type { Plate } from '../plate/plate';
 import type { Task } from '../task/task';

@@ -2,7 +2,7 @@ import type { DesignFix } from '../design/issue';
 import { formatLength, roundLength } from '../design/length';
 import { LIMITS } from '../design/limits';
 import type { DesignParams } from '../design/params';
-import { bisect } from '../plate/bisect';
+import { bisect } from '../content/bisect';
 import type { Task } from '../task/task';
 import { CURVED_SHAPES, resizeDesign, widenDesign } from './layoutDesign';
 

@@ -12,8 +12,8 @@ export interface Band {
 }
 
 /**
- * Returns the x interval around x = 0 in which the whole height of `band` is on the given `side` of
- * `contour` and at least `clearance` away from it, or `null` if x = 0 is not. It is exact, and
+ * Returns the x interval around `anchorX` in which the whole height of `band` is on the given `side` of
+ * `contour` and at least `clearance` away from it, or `null` if `anchorX` is not. It is exact, and
  * costs one pass over the edges.
  */
 export function findFreeSpan(
@@ -21,6 +21,7 @@ export function findFreeSpan(
   side: 'inside' | 'outside',
   band: Band,
   clearance: number,
+  anchorX = 0,
 ): Span | null {
   const span = { min: -Infinity, max: Infinity };
   const lowY = band.minY - clearance;
@@ -32,9 +33,9 @@ export function findFreeSpan(
     if ((start.y <= lowY && end.y <= lowY) || (start.y >= highY && end.y >= highY)) continue;
 
     const blocked = findBlockedSpan(start, end, band, clearance);
-    if (blocked.min > 0) {
+    if (blocked.min > anchorX) {
       span.max = Math.min(span.max, blocked.min);
-    } else if (blocked.max < 0) {
+    } else if (blocked.max < anchorX) {
       span.min = Math.max(span.min, blocked.max);
       if (start.y > middleY !== end.y > middleY) isInside = !isInside;
     } else {

@@ -3,8 +3,6 @@ import { getCountersinkDepthMm, MAGNET_CLEARANCE_MM } from '../design/thickness'
 import { countCircleSegments, createCircle } from '../geometry/circle';
 import { toGridUnits } from '../geometry/grid';
 import { createFootprint, resolveFootprint, type Footprint, type Point } from '../geometry/region';
-import { runTask } from '../task/task';
-import { bisect } from './bisect';
 import { findFreeSpan, findVerticalSpan } from './freeSpan';
 import type { Outline } from './outlines';
 import type { Hole, Obstacle } from './plate';
@@ -22,7 +20,7 @@ const HOLE_CLEARANCE = toGridUnits(2);
 const SEAT_CLEARANCE = toGridUnits(1);
 
 const TIE_CLEARANCE_MM = 0.6;
-const CORNER_SEARCH_STEP_COUNT = 256;
+const CORNER_SEARCH_STEP = toGridUnits(1);
 
 /** The space that a hole needs: every point within `clearance` of a rectangle around its centre. */
 interface Extent {
@@ -63,26 +61,25 @@ function findTopCenter({ contour }: Outline, { clearance }: Extent): Point | nul
   return { x: 0, y: Math.floor(span.max - Math.min(EXTRA_EDGE_DISTANCE, (span.max - span.min) / 2)) };
 }
 
-/** Returns the valid centre nearest to each corner of the bounding box, on the way to the shape's centre. */
-function findCornerCenters(outline: Outline, extent: Extent, params: DesignParams): Point[] | null {
-  const isValidCenter = ({ x, y }: Point) => {
-    const span = findCenterSpan(outline, y, extent);
-    return span !== null && x >= span.min && x <= span.max;
-  };
-  if (!isValidCenter({ x: 0, y: outline.centerY })) return null;
+/** Returns the first valid centre on the way from `start` to the shape's centre. */
+function findFirstCenter({ contour, centerY }: Outline, start: Point, { clearance }: Extent): Point | null {
+  const stepCount = Math.ceil(computeDistance(start, { x: 0, y: centerY }) / CORNER_SEARCH_STEP) + 1;
+  for (let step = 0; step <= stepCount; step++) {
+    const x = Math.round(start.x * (1 - step / stepCount));
+    const y = Math.round(start.y + ((centerY - start.y) * step) / stepCount);
+    if (findFreeSpan(contour, 'inside', { minY: y, maxY: y }, clearance, x)) return { x, y };
+  }
+  return null;
+}
 
-  const { maxX, maxY } = createCenteredBounds(params.widthMm, params.heightMm);
+function findCornerCenters(outline: Outline, extent: Extent, params: DesignParams): Point[] | null {
+  const bounds = createCenteredBounds(params.widthMm, params.heightMm);
   const inset = extent.clearance + EXTRA_EDGE_DISTANCE;
-  const [cornerX, cornerY] = [Math.max(0, maxX - inset), Math.max(0, maxY - inset)];
-  return createRectangle({ minX: -cornerX, minY: -cornerY, maxX: cornerX, maxY: cornerY }).map((corner) => {
-    const interpolate = (step: number) => ({
-      x: Math.round((corner.x * step) / CORNER_SEARCH_STEP_COUNT),
-      y: outline.centerY + Math.round(((corner.y - outline.centerY) * step) / CORNER_SEARCH_STEP_COUNT),
-    });
-    return interpolate(
-      runTask(bisect(0, CORNER_SEARCH_STEP_COUNT, (step) => isValidCenter(interpolate(step)))),
-    );
-  });
+  const maxX = Math.max(0, bounds.maxX - inset);
+  const maxY = Math.max(0, bounds.maxY - inset);
+  const corners = createRectangle({ minX: -maxX, minY: -maxY, maxX, maxY });
+  const centers = corners.map((corner) => findFirstCenter(outline, corner, extent));
+  return centers.every((center) => center !== null) ? centers : null;
 }
 
 function areSeparated(centers: Point[], minDistance: number): boolean {

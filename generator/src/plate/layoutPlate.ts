@@ -68,13 +68,13 @@ function layoutMounting(outline: Outline, params: DesignParams): Partial<Mountin
   }
 }
 
-/** Returns the outline's centre, or the middle of the space below an obstacle that crosses x = 0. */
+/** Returns the outline's centre, lowered by half of the height that an obstacle across x = 0 takes away. */
 function findContentCenterY(outline: Outline, obstacles: Obstacle[], params: DesignParams): number {
   for (const { contour, clearance } of obstacles) {
     const { minX, maxX, minY } = computeBounds([contour]);
     if (minX > 0 || maxX < 0) continue;
     const freeSpan = findVerticalSpan(outline.contour, getContentMargin(params));
-    if (freeSpan) return Math.round((freeSpan.min + minY - clearance) / 2);
+    if (freeSpan) return Math.round(outline.centerY - (freeSpan.max - (minY - clearance)) / 2);
   }
   return outline.centerY;
 }

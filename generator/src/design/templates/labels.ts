@@ -169,7 +169,7 @@ export const LABEL_TEMPLATES = [
     tint: '#EEE7FB',
     defaults: {
       text: 'One more chapter',
-      fontId: 'roboto-slab',
+      fontId: 'lora',
       fontSizeMm: 9,
       reliefMm: 0.4,
       widthMm: 150,

@@ -1,4 +1,4 @@
-import { LRUCache } from 'lru-cache';
+import { createGeometryCache } from '../geometry/geometryCache';
 import { toGridUnits, toMillimetres } from '../geometry/grid';
 import type { Region } from '../geometry/region';
 import { encodeQrMatrix, type QrMatrix } from './qrMatrix';
@@ -17,11 +17,7 @@ export interface QrLayout {
   isInverted: boolean;
 }
 
-const regionCache = new LRUCache<string, Region>({ max: 8 });
-
-export function clearQrLayoutCache(): void {
-  regionCache.clear();
-}
+const regionCache = createGeometryCache<Region>({ max: 8 });
 
 function countModulesPerSide(matrix: QrMatrix): number {
   return matrix.size + 2 * QUIET_ZONE_MODULE_COUNT;

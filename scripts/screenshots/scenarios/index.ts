@@ -3,6 +3,7 @@ import { accountScenarios } from './account';
 import { authScenarios } from './auth';
 import { editorScenarios } from './editor';
 import { exportScenarios } from './export';
+import { batchScenarios } from './batch';
 import { designsScenarios } from './designs';
 import { galleryScenarios } from './gallery';
 import { licencesScenarios } from './licences';
@@ -17,4 +18,5 @@ export const SCENARIOS: Scenario[] = [
   ...printerScenarios,
   ...licencesScenarios,
   ...exportScenarios,
+  ...batchScenarios,
 ];

@@ -1,0 +1,1 @@
+export { BedsScreen as default } from '../../features/batch/beds/BedsScreen';

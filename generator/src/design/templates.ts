@@ -1,10 +1,10 @@
 import { CATEGORY_NAMES, type Template, type TemplateCategory } from './template';
-import { ACCESSIBILITY_TEMPLATES } from './templates/accessibility';
-import { BRICK_TEMPLATES } from './templates/bricks';
-import { KEYCHAIN_TEMPLATES } from './templates/keychains';
-import { LABEL_TEMPLATES } from './templates/labels';
-import { ORGANIZER_TEMPLATES } from './templates/organizers';
-import { QR_TEMPLATES } from './templates/qr';
+import { ACCESSIBILITY_TEMPLATES } from './templateDefinitions/accessibility';
+import { BRICK_TEMPLATES } from './templateDefinitions/bricks';
+import { KEYCHAIN_TEMPLATES } from './templateDefinitions/keychains';
+import { LABEL_TEMPLATES } from './templateDefinitions/labels';
+import { ORGANIZER_TEMPLATES } from './templateDefinitions/organizers';
+import { QR_TEMPLATES } from './templateDefinitions/qr';
 
 /** These open the gallery, in this order, so that its first screens show every kind of label. */
 const FEATURED_IDS = [

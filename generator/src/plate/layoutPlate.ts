@@ -1,5 +1,5 @@
-import { LRUCache } from 'lru-cache';
 import type { DesignField, DesignParams } from '../design/params';
+import { createGeometryCache } from '../geometry/geometryCache';
 import { computeBounds } from '../geometry/region';
 import { createStudRowObstacle } from './brickFeatures';
 import { createSpike } from './extensions';
@@ -39,7 +39,7 @@ const PLATE_FIELDS = [
 
 const NO_MOUNTING: MountingLayout = { holes: [], pocket: null, extension: null, foot: null, obstacles: [] };
 
-const plateCache = new LRUCache<string, Plate>({ max: 128 });
+const plateCache = createGeometryCache<Plate>({ max: 128 });
 
 function createHoleMounting(holes: Hole[] | null): Partial<MountingLayout> | null {
   return holes && { holes, obstacles: holes.map(createHoleObstacle) };
@@ -96,9 +96,4 @@ export function layoutPlate(params: DesignParams): Plate | null {
   const plate = { ...mounting, outline: outline.contour, centerY };
   plateCache.set(key, plate);
   return plate;
-}
-
-/** Empties the cache, for benchmarks of a cold build. */
-export function clearPlateCache(): void {
-  plateCache.clear();
 }

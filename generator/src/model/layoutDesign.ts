@@ -35,8 +35,8 @@ export const CURVED_SHAPES: Shape[] = ['oval', 'heart'];
 /** The share of a curved shape's height that auto-width fills. All of it would need the greatest width. */
 const CURVED_HEIGHT_SHARE = 0.75;
 
-/** Auto-width adds this to the least width, so that the content does not look cramped. */
-const AUTO_WIDTH_PADDING_MM = 3;
+/** Auto-width adds half a capital height, and at least this, so that the content does not look cramped. */
+const MIN_PADDING_MM = 3;
 
 export function resizeDesign(params: DesignParams, size: Partial<Pick<DesignParams, Side>>): DesignParams {
   return snapBrickSize({ ...params, ...size });
@@ -91,7 +91,8 @@ function* shrinkToContent(widestFit: Fit, params: DesignParams): Task<Fit> {
 
   const minWidthMm = params.embossMode === 'qr' ? LIMITS.widthMm.min : params.heightMm;
   const fit = yield* shrinkFit(widestFit, 'widthMm', minWidthMm);
-  const paddedWidthMm = Math.min(LIMITS.widthMm.max, fit.params.widthMm + AUTO_WIDTH_PADDING_MM);
+  const paddingMm = Math.max(MIN_PADDING_MM, Math.round((fit.content.letters?.fontSizeMm ?? 0) / 2));
+  const paddedWidthMm = Math.min(LIMITS.widthMm.max, fit.params.widthMm + paddingMm);
   return resizeFit(fit, 'widthMm', paddedWidthMm) ?? fit;
 }
 

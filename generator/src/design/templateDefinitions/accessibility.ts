@@ -82,7 +82,7 @@ export const ACCESSIBILITY_TEMPLATES = [
       fontSizeMm: 18,
       letterSpacingMm: 0.5,
       widthMm: 120,
-      heightMm: 38,
+      heightMm: 42,
       baseThicknessMm: 2,
       cornerRadiusMm: 6,
       autoWidth: true,

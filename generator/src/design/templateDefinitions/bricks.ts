@@ -31,11 +31,11 @@ export const BRICK_TEMPLATES = [
     tint: '#DEEBFD',
     lockedFields: ['shape', 'mounting'],
     defaults: {
-      text: 'PLAYER 1',
+      text: 'ARCADE',
       fontId: 'press-start-2p',
-      fontSizeMm: 7,
+      fontSizeMm: 8,
       reliefMm: 0.8,
-      widthMm: 79.8,
+      widthMm: 71.8,
       heightMm: 23.8,
       baseThicknessMm: 3.2,
       autoWidth: true,
@@ -54,7 +54,7 @@ export const BRICK_TEMPLATES = [
     defaults: {
       text: 'A',
       fontId: 'fredoka',
-      fontSizeMm: 17,
+      fontSizeMm: 16,
       embossMode: 'engraved',
       inlay: true,
       reliefMm: 0.8,

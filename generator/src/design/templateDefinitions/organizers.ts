@@ -51,7 +51,7 @@ export const ORGANIZER_TEMPLATES = [
     defaults: {
       text: 'Coffee',
       fontId: 'lobster',
-      fontSizeMm: 14,
+      fontSizeMm: 15,
       reliefMm: 0.8,
       shape: 'oval',
       widthMm: 70,
@@ -68,7 +68,7 @@ export const ORGANIZER_TEMPLATES = [
     keywords: ['storage', 'bin', 'crate', 'toys', 'laundry', 'cable tie'],
     tint: '#DDF3EE',
     defaults: {
-      text: 'Toys 🧸',
+      text: 'Toys 🚀',
       fontId: 'fredoka',
       fontSizeMm: 16,
       shape: 'strip',

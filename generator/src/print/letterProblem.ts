@@ -14,6 +14,7 @@ import { type CandidateFix, type Problem, roundUpToStep } from './problem';
 const SAFETY_FACTOR = 1.1;
 /** Enlarging can reveal features that were too short to count, so a larger size is tried as well. */
 const ENLARGEMENT_FACTORS = [1, 1.5];
+const LINE_SPACING_INCREASE = 0.1;
 
 /** What the narrowest feature of one kind lacks, as a width and as a scale. */
 interface Shortfall {
@@ -90,6 +91,10 @@ function listOpeningFixes(params: DesignParams, gaps: Shortfall): CandidateFix[]
       Math.max(0, params.letterSpacingMm) + gaps.widthMm,
     );
     fixes.push({ label: 'Space the letters', patch: { letterSpacingMm } });
+  }
+  if (params.wordWrap || params.text.includes('\n')) {
+    const lineSpacing = roundUpToStep('lineSpacing', Math.max(1, params.lineSpacing + LINE_SPACING_INCREASE));
+    fixes.push({ label: 'Space the lines', patch: { lineSpacing } });
   }
   return fixes;
 }

@@ -1,5 +1,8 @@
+import { CURVE_TOLERANCE_MM, toGridUnits } from '../geometry/grid';
 import { type Crossing, dot, type Edge, type Span } from './facingEdges';
 
+/** Edges that stay closer than this touch: only rounding separates them. */
+const CONTACT_WIDTH = toGridUnits(CURVE_TOLERANCE_MM);
 /** Spans this close along a contour belong to one feature, as a fraction of the maximum width. */
 const MAX_INTERRUPTION = 0.25;
 /** A feature shorter than this many times its width prints as part of what is around it. */
@@ -48,6 +51,7 @@ export function findNarrowFeatures(spans: Span[], rule: FeatureRule): NarrowFeat
   for (const [{ perimeter }, contourSpans] of spansByContour) {
     if (perimeter < rule.minPerimeter) continue;
     for (const { crossings, startDistance, endDistance } of chainSpans(contourSpans, perimeter, rule)) {
+      if (crossings.every(({ width }) => width < CONTACT_WIDTH)) continue;
       const length = endDistance - startDistance;
       const feature = { crossings, minWidth: Math.min(...crossings.map(({ width }) => width)) };
       const isDot =

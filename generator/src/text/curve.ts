@@ -1,5 +1,7 @@
 import type { Point } from '../geometry/region';
 
+const AXES = ['x', 'y'] as const;
+
 /** A quadratic Bézier curve. A straight line has its control point at its start. */
 export interface Curve {
   start: Point;
@@ -11,18 +13,25 @@ export function reverseCurve({ start, control, end }: Curve): Curve {
   return { start: end, control, end: start };
 }
 
-/**
- * Evaluates the blossom of `curve`: the point on the curve at `t0` if `t0` equals `t1`, and otherwise
- * the control point of the part between `t0` and `t1`.
- */
-export function evaluateCurve({ start, control, end }: Curve, t0: number, t1 = t0): Point {
-  const startWeight = (1 - t0) * (1 - t1);
-  const endWeight = t0 * t1;
+export function evaluateCurve({ start, control, end }: Curve, t: number): Point {
+  const startWeight = (1 - t) * (1 - t);
+  const endWeight = t * t;
   const controlWeight = 1 - startWeight - endWeight;
   return {
     x: startWeight * start.x + controlWeight * control.x + endWeight * end.x,
     y: startWeight * start.y + controlWeight * control.y + endWeight * end.y,
   };
+}
+
+/** Returns the start of `curve` and the points at which it turns back in x or y. */
+export function listExtremePoints(curve: Curve): Point[] {
+  const { start, control, end } = curve;
+  const points = [start];
+  for (const axis of AXES) {
+    const t = (start[axis] - control[axis]) / (start[axis] - 2 * control[axis] + end[axis]);
+    if (t > 0 && t < 1) points.push(evaluateCurve(curve, t));
+  }
+  return points;
 }
 
 /** Returns the least number of equal parameter steps whose chords stay within `tolerance` of `curve`. */

@@ -1,10 +1,6 @@
 import type { PathCommand } from 'fontkit/core';
 import { type Bounds, computeBounds, type Point } from '../geometry/region';
-import { computeConvexHull } from './convexHull';
-import { countChords, type Curve, evaluateCurve, reverseCurve } from './curve';
-
-/** The distance by which a hull may exceed the true one, in capital heights. */
-const HULL_TOLERANCE = 0.005;
+import { type Curve, listExtremePoints, reverseCurve } from './curve';
 
 /** The shape of a glyph at any size, in capital heights, with the origin on the baseline. */
 export interface GlyphOutline {
@@ -12,8 +8,6 @@ export interface GlyphOutline {
   key: string;
   /** Outer contours are counter-clockwise. Contours may overlap, and fill by the non-zero rule. */
   contours: Curve[][];
-  /** A counter-clockwise convex polygon that contains the glyph. */
-  hull: Point[];
   bounds: Bounds;
 }
 
@@ -25,8 +19,7 @@ export function createGlyphOutline(
 ): GlyphOutline | null {
   const contours = orientContours(readContours(commands, convertPoint));
   if (contours.length === 0) return null;
-  const hull = computeConvexHull(contours.flat().flatMap(listEnclosingPoints));
-  return { key, contours, hull, bounds: computeBounds([hull]) };
+  return { key, contours, bounds: computeBounds(contours.flat().map(listExtremePoints)) };
 }
 
 /** Returns `outline` with only its largest contour, which fills whatever was drawn inside that. */
@@ -83,14 +76,4 @@ function estimateArea(curves: Curve[]): number {
     doubleArea += start.x * control.y - control.x * start.y + control.x * end.y - end.x * control.y;
   }
   return doubleArea / 2;
-}
-
-/** Returns the end points of `curve` and the control points of its parts, whose hull contains it. */
-function listEnclosingPoints(curve: Curve): Point[] {
-  const partCount = countChords(curve, HULL_TOLERANCE);
-  const points = [curve.start];
-  for (let index = 0; index < partCount; index++) {
-    points.push(evaluateCurve(curve, index / partCount, (index + 1) / partCount));
-  }
-  return points;
 }

@@ -1,7 +1,6 @@
 import type { DesignParams } from '../design/params';
 import { GRID_UNITS_PER_MM } from '../geometry/grid';
 import { type Bounds, computeBounds, type Point } from '../geometry/region';
-import { computeConvexHull } from './convexHull';
 import type { FontLibrary } from './FontLibrary';
 import type { GlyphOutline } from './glyphOutline';
 import type { ShapedLine } from './shapeLine';
@@ -70,15 +69,6 @@ export function layoutText(text: string, style: TextStyle, fonts: FontLibrary): 
     capCorners.push(listCorners({ ...bounds, minY: y, maxY: y + getLineScale(index, style) }));
   });
   return { lines, bounds: computeBounds(inkCorners), capBounds: computeBounds(capCorners) };
-}
-
-/** Returns a counter-clockwise convex polygon that contains `glyph`, in the layout's coordinates. */
-export function computeGlyphHull(line: LineLayout, { outline, scale, x, y }: PlacedGlyph): Point[] {
-  return outline.hull.map((point) => ({ x: line.x + x + point.x * scale, y: line.y + y + point.y * scale }));
-}
-
-export function computeLineHull(line: LineLayout): Point[] {
-  return computeConvexHull(line.glyphs.flatMap((glyph) => computeGlyphHull(line, glyph)));
 }
 
 /** Returns the capital height of the line at `lineIndex`, in grid units. */

@@ -18,11 +18,6 @@ interface MeasuredText {
   spaceAdvance: number;
 }
 
-/** Breaks the lines of `text` at spaces to keep them within `maxWidth` grid units. A longer word stays whole. */
-export function wrapText(text: string, style: TextStyle, maxWidth: number, fonts: FontLibrary): string {
-  return breakLines(measureText(text, style, fonts), style, maxWidth).join('\n');
-}
-
 /** Returns `text` itself, then its narrowest wrapping for each greater line count up to `maxLineCount`. */
 export function listWrappings(
   text: string,
@@ -75,6 +70,7 @@ function measureWord(word: Word, spaceAdvance: number, lineIndex: number, style:
   return (word.advance + spaceAdvance) * getLineScale(lineIndex, style) + spacing;
 }
 
+/** Breaks greedily at spaces. A word that is wider than `maxWidth` stays whole. */
 function breakLines(
   { paragraphs, spaceAdvance }: MeasuredText,
   style: TextStyle,

@@ -27,8 +27,7 @@ export function LicencesScreen() {
   return (
     <Screen title="Fonts and licences" onBack={goBack}>
       <Text color="secondary" style={styles.introduction}>
-        All of these fonts are open source. You may print, give away and sell the labels that you make with
-        them.
+        These fonts are open source. You may print, give away and sell labels made with them.
       </Text>
       <ListGroup title="Label fonts">
         {LABEL_FONTS.map((font) => (

@@ -9,7 +9,7 @@ const GRID_PITCH_MM = 50;
 /** A plan of the bed with a line every 50 mm, and its unprintable corner if it has one. */
 export function BedDiagram({ printer }: { printer: Printer }) {
   const { tones } = useTheme();
-  const { label: lineColor, tint } = tones.accent;
+  const { label: lineColor, tint } = tones.blue;
   const scale = (DIAGRAM_SIZE - 2) / Math.max(printer.bedWidthMm, printer.bedDepthMm);
   const width = scale * printer.bedWidthMm;
   const height = scale * printer.bedDepthMm;

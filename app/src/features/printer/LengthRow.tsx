@@ -42,9 +42,7 @@ export function LengthRow({ label, valueMm, limit: { min, max }, onChange }: Len
           onChange={handleChange}
         />
       </View>
-      {rejection && (
-        <FieldError message={`Enter ${min} to ${max} mm. Until then, it stays at ${valueMm} mm.`} />
-      )}
+      {rejection && <FieldError message={`Enter ${min} to ${max} mm. Still using ${valueMm} mm.`} />}
     </View>
   );
 }

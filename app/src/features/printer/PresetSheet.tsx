@@ -25,7 +25,7 @@ export function PresetSheet({ isOpen, selectedId, onSelect, onClose }: PresetShe
             <ListRow
               key={preset.id}
               title={preset.model}
-              value={`${preset.bedWidthMm} × ${preset.bedDepthMm} mm`}
+              value={`${preset.settings.bedWidthMm} × ${preset.settings.bedDepthMm} mm`}
               isSelected={preset.id === selectedId}
               onPress={() => onSelect(preset.id)}
             />

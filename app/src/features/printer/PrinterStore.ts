@@ -53,15 +53,10 @@ export class PrinterStore {
     }
   }
 
-  /** Takes the preset's bed and slicer. `null` keeps the bed's size, for the user to change. */
+  /** Takes the preset's settings. `null` keeps the bed's size, for the user to change. */
   selectPreset(presetId: string | null): void {
     const preset = findPrinterPreset(presetId);
-    if (!preset) {
-      this.update({ presetId: null, excludedCorner: null });
-      return;
-    }
-    const { bedWidthMm, bedDepthMm, excludedCorner, slicer } = preset;
-    this.update({ presetId, bedWidthMm, bedDepthMm, excludedCorner, slicer });
+    this.update(preset ? { presetId, ...preset.settings } : { presetId: null, excludedCorner: null });
   }
 
   /** A bed of another size than the preset's makes the printer a custom one. */

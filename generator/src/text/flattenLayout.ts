@@ -1,4 +1,4 @@
-import { LRUCache } from 'lru-cache';
+import { createGeometryCache } from '../geometry/geometryCache';
 import { CURVE_TOLERANCE_MM, GRID_UNITS_PER_MM } from '../geometry/grid';
 import { type Contour, createFootprint, type Footprint, type Region } from '../geometry/region';
 import { countChords, type Curve, evaluateCurve } from './curve';
@@ -7,7 +7,7 @@ import type { TextLayout } from './layoutText';
 
 const MAX_CACHED_REGION_COUNT = 1000;
 
-const glyphRegions = new LRUCache<string, Region>({ max: MAX_CACHED_REGION_COUNT });
+const glyphRegions = createGeometryCache<Region>({ max: MAX_CACHED_REGION_COUNT });
 
 /**
  * Returns one footprint for each glyph of `layout`, moved by the offset. Their contours may overlap.

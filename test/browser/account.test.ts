@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 import { afterAll, expect, test } from 'vitest';
+import { fillField, pressButton } from '../../scripts/lib/browser/userActions';
 import { startTestServer } from '../server/startTestServer';
 import { useBrowser } from './support/useBrowser';
 
@@ -10,14 +11,6 @@ const NEW_PASSWORD = 'second password';
 const openApp = useBrowser();
 const server = await startTestServer();
 afterAll(() => server.close());
-
-function fillField(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function waitForHeading(page: Page, name: string) {
   return page.getByRole('heading', { name, exact: true }).waitFor();

@@ -18,8 +18,6 @@ export const TEST_EMAILS = {
   offline: 'offline@example.com',
   rateLimited: 'rate-limited@example.com',
   unavailable: 'unavailable@example.com',
-  /** Signs in, but the first request with its token finds the session ended. */
-  expired: 'expired@example.com',
   /** Requests for this email never settle. */
   pending: 'pending@example.com',
 };
@@ -42,7 +40,6 @@ export class StubAuthClient implements AuthClient {
   private readonly accounts = new Map<string, Account>([
     [TEST_EMAILS.maker, { password: TEST_PASSWORD, isConfirmed: true }],
     [TEST_EMAILS.second, { password: TEST_PASSWORD, isConfirmed: true }],
-    [TEST_EMAILS.expired, { password: TEST_PASSWORD, isConfirmed: true }],
     [TEST_EMAILS.unconfirmed, { password: TEST_PASSWORD, isConfirmed: false }],
   ]);
 
@@ -96,8 +93,7 @@ export class StubAuthClient implements AuthClient {
   /** Confirms the account of `email`, creating it if it is absent, and returns its fixed tokens. */
   createSession(email: string, password = TEST_PASSWORD): Session {
     const normalizedEmail = normalizeEmail(email);
-    const isRevoked = normalizedEmail === TEST_EMAILS.expired;
-    this.accounts.set(normalizedEmail, { password, isConfirmed: true, isRevoked });
+    this.accounts.set(normalizedEmail, { password, isConfirmed: true });
     return {
       userId: deriveUserId(normalizedEmail),
       email: normalizedEmail,

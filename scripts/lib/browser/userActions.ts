@@ -5,6 +5,10 @@ export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+export function fillField(page: Page, name: string, text: string): Promise<void> {
+  return page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
 export function selectTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name }).click();
 }

@@ -1,17 +1,10 @@
 import type { Page } from 'playwright-core';
 
 import { TEST_CODE, TEST_EMAILS, TEST_PASSWORD } from '../../../test/standIns/StubAuthClient';
+import { fillField, pressButton } from '../../lib/browser/userActions';
 import type { Scenario } from '../scenario';
 
 const RESEND_TIMEOUT_MS = 61_000;
-
-function fillField(page: Page, name: string, text: string): Promise<void> {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function submitSignIn(page: Page, email: string, password = TEST_PASSWORD): Promise<void> {
   await fillField(page, 'Email', email);
@@ -54,7 +47,10 @@ const signInScenarios: Scenario[] = [
   {
     name: 'sign-in-session-expired',
     run: async (page) => {
-      await submitSignIn(page, TEST_EMAILS.expired);
+      await submitSignIn(page, TEST_EMAILS.maker);
+      await page.getByRole('heading', { name: 'Gallery' }).waitFor();
+      await page.evaluate(() => localStorage.removeItem('refreshToken.v1'));
+      await page.reload();
       await page.getByRole('heading', { name: 'Sign in again' }).waitFor();
     },
   },

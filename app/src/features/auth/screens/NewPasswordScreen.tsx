@@ -45,7 +45,7 @@ export const NewPasswordScreen = observer(function NewPasswordScreen() {
       description={
         <>
           If <Text variant="label">{flow.normalizedEmail}</Text> has an account, we sent it a code. It works
-          for {CODE_LIFETIME_MINUTES} minutes.
+          for {CODE_LIFETIME_MINUTES}&nbsp;minutes.
         </>
       }
     >

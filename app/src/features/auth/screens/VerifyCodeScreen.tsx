@@ -37,7 +37,7 @@ export const VerifyCodeScreen = observer(function VerifyCodeScreen() {
       description={
         <>
           Enter the code we sent to <Text variant="label">{flow.normalizedEmail}</Text>. It works for{' '}
-          {CODE_LIFETIME_MINUTES} minutes.
+          {CODE_LIFETIME_MINUTES}&nbsp;minutes.
         </>
       }
     >

@@ -45,6 +45,9 @@ function defineProject(platform, preset) {
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       '^three$': '<rootDir>/node_modules/three/build/three.module.js',
+      // As in Metro: Babel finds the gesture's worklets only in the source.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     transform: {
       '\\.m?[jt]sx?$': ['babel-jest', babelOptions],

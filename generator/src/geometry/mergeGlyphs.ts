@@ -1,6 +1,6 @@
-import { LRUCache } from 'lru-cache';
 import type { Task } from '../task/task';
 import { offsetRegion, unionRegion } from './booleans';
+import { createGeometryCache } from './geometryCache';
 import {
   computeBounds,
   createFootprint,
@@ -30,7 +30,7 @@ interface Glyph extends Bounds {
 const infoByRegion = new WeakMap<Region, RegionInfo>();
 let nextRegionId = 0;
 
-const mergedRegionByKey = new LRUCache<string, Region>({
+const mergedRegionByKey = createGeometryCache<Region>({
   maxSize: MAX_CACHED_POINT_COUNT,
   sizeCalculation: (region) => region.reduce((pointCount, contour) => pointCount + contour.length, 1),
 });

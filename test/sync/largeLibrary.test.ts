@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { reaction } from 'mobx';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { createTestFileStore, createTestLibrary } from './createTestLibrary';
-import { putServerDesigns } from './putServerDesigns';
+import { putServerDesigns } from './numberedDesigns';
 
 const DESIGN_COUNT = 2000;
 

@@ -11,7 +11,9 @@ import {
 } from '../../../../test/support/designActions';
 import { advanceTime, enterText, press } from '../../../../test/support/editorActions';
 import { renderApp } from '../../../../test/support/renderApp';
-import { putServerDesigns } from '../../../../test/sync/putServerDesigns';
+import { createNumberedDesigns, putServerDesigns } from '../../../../test/sync/numberedDesigns';
+import { createPendingRecord } from './storage/designRecord';
+import { DesignRepository } from './storage/DesignRepository';
 
 async function openMyDesigns(designCount, prepare?) {
   const maker = await createMakerServices(designCount);
@@ -66,7 +68,14 @@ test('the list opens from the device, newest first, while offline', async () => 
 });
 
 test('only the first rows of 2,000 are mounted', async () => {
-  const { stores } = await openMyDesigns(2000);
+  const { services, session } = await createMakerServices();
+  services.networkStatus.setOnline(false);
+  const repository = new DesignRepository(services.keyValueStore, session.userId);
+  for (const design of createNumberedDesigns(2000, session.userId))
+    repository.writeRecord(createPendingRecord(design));
+
+  const { stores } = await renderApp({ initialUrl: '/designs', services });
+
   expect(stores.designs.library.records).toHaveLength(2000);
   expect(listRowNames().length).toBeLessThan(30);
 });

@@ -1,12 +1,14 @@
 import { checkMesh } from '@label-designer/generator/mesh/checkMesh';
 import { computeVolume } from '@label-designer/generator/mesh/measure';
 import { runTask } from '@label-designer/generator/task/task';
+import jsQR from 'jsqr';
 import { describe, expect, test } from 'vitest';
 import { runExportCase } from '../../scripts/lib/runExportCase';
 import { fonts } from './buildDesign';
 import exportCases from './fixtures/exportCases.json';
 import { read3mf } from './read3mf';
 import { readStl } from './readStl';
+import { renderTopView } from './renderTopView';
 import { containsPoint, measureAreaNearEdge, splitShells } from './shells';
 
 const EXPECTED_ERRORS = {
@@ -136,6 +138,30 @@ test.each(['.3mf', '.prusa.3mf'])('markup-in-text is the name of the object in %
   const { files } = await runCase('markup-in-text');
 
   expect(read3mf(files[suffix]).objects[0].name).toBe('<a/> & "b"');
+});
+
+test.each([
+  ['qr-diagonals', 'A'],
+  ['qr-light-on-dark', 'https://example.com'],
+])('%s scans as %s with a reader that does not invert', async (name, expectedPayload) => {
+  const { pixels, size } = renderTopView((await readCase(name)).parts, 5);
+
+  expect(jsQR(pixels, size, size, { inversionAttempts: 'dontInvert' })?.data).toBe(expectedPayload);
+});
+
+test('braille-number has the cells ⠠⠇⠼⠙', async () => {
+  const shells = splitShells((await readCase('braille-number')).text);
+
+  const dots = shells.filter(({ size }) => size[0] < 2).map(({ min: [x, y] }) => ({ x, y }));
+  // The leftmost dot is dot 6 of the first cell: in its right column and bottom row.
+  const origin = { x: dots[0].x - 2.5, y: dots[0].y + 5 };
+  const cells = [0, 0, 0, 0];
+  for (const { x, y } of dots) {
+    const cellIndex = Math.floor((x - origin.x + 1) / 6);
+    const column = Math.round((x - origin.x - 6 * cellIndex) / 2.5);
+    cells[cellIndex] |= 1 << (3 * column + Math.round((origin.y - y) / 2.5));
+  }
+  expect(String.fromCharCode(...cells.map((bits) => 0x2800 + bits))).toBe('⠠⠇⠼⠙');
 });
 
 test('brick-snap is 47.8 mm wide', async () => {

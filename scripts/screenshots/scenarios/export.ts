@@ -1,30 +1,25 @@
 import type { Page } from 'playwright-core';
-import { TEST_EMAILS, TEST_PASSWORD } from '../../../test/standIns/StubAuthClient';
+import { FILE_FAULT_EMAILS } from '../../../dev/standIns/FaultInjectingFileStore';
+import { TEST_EMAILS } from '../../../test/standIns/StubAuthClient';
+import { pressButton, signIn } from '../../lib/browser/userActions';
 import type { Scenario } from '../scenario';
 
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const selectOption = (page: Page, name: string | RegExp) =>
   page.getByRole('dialog').getByRole('radio', { name }).click();
-
-async function signIn(page: Page): Promise<void> {
-  await page.getByLabel('Email', { exact: true }).fill(TEST_EMAILS.maker);
-  await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
-  await pressButton(page, 'Sign in');
-}
 
 async function waitUntilReady(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Save to device' }).waitFor();
 }
 
-async function openSheet(page: Page, templateName = 'Keychain'): Promise<void> {
-  await page.getByRole('button', { name: new RegExp(`^${templateName}`) }).click();
+async function openSheet(page: Page, templateName = 'Keychain', email = TEST_EMAILS.maker): Promise<void> {
+  await pressButton(page, templateName);
   await pressButton(page, 'Export');
-  await signIn(page);
+  await signIn(page, email);
   await waitUntilReady(page);
 }
 
-async function openSheetOfSavedDesign(page: Page): Promise<void> {
-  await openSheet(page);
+async function openSheetOfSavedDesign(page: Page, email = TEST_EMAILS.maker): Promise<void> {
+  await openSheet(page, 'Keychain', email);
   await pressButton(page, 'Close');
   await pressButton(page, 'Save');
   await pressButton(page, 'Save design');
@@ -38,11 +33,23 @@ async function exportFile(page: Page): Promise<void> {
   await Promise.all([page.waitForEvent('download'), pressButton(page, 'Save to device')]);
 }
 
-/** Stops every task at the end of its current slice, by dropping the timer that would resume it. */
-async function pauseTasks(page: Page): Promise<void> {
+/** Presses Export before the debounced build of `text` can disable the button. */
+async function exportWhileTyping(page: Page, text: string): Promise<void> {
+  const exportButton = await page.getByRole('button', { name: 'Export', exact: true }).elementHandle();
+  await page.getByLabel('Label text').evaluate((field, button) => {
+    field.addEventListener('input', () => queueMicrotask(() => (button as HTMLElement).click()));
+  }, exportButton);
+  await page.getByLabel('Label text').fill(text);
+}
+
+/** Ends each slice of a task after one step, and never resumes the task once its progress passes a third. */
+async function pauseWriting(page: Page): Promise<void> {
   await page.evaluate(`{
-    const startTimer = setTimeout;
-    setTimeout = (callback, delayMs) => (delayMs === 0 && callback.name === '' ? 0 : startTimer(callback, delayMs));
+    const [startTimer, getTime] = [setTimeout, performance.now.bind(performance)];
+    const getProgress = () => Number(document.querySelector('[aria-label="Writing the file"]')?.ariaValueNow);
+    let skewMs = 0;
+    performance.now = () => getTime() + (skewMs += getProgress() > 33 ? 0 : 20);
+    setTimeout = (callback, delayMs) => (delayMs === 0 && getProgress() > 33 ? 0 : startTimer(callback, delayMs));
   }`);
 }
 
@@ -75,7 +82,6 @@ export const exportScenarios: Scenario[] = [
     async run(page) {
       await openSheet(page);
       await pressButton(page, 'One-nozzle preview');
-      await page.getByLabel('The model in the colours that one nozzle prints').scrollIntoViewIfNeeded();
     },
   },
   {
@@ -83,20 +89,18 @@ export const exportScenarios: Scenario[] = [
     async run(page) {
       await openSheet(page);
       await pressButton(page, 'Close');
-      const exportButton = await page.getByRole('button', { name: 'Export', exact: true }).elementHandle();
-      // Export stays enabled until the debounced build reports the error.
-      await page.getByLabel('Label text').fill('W'.repeat(120));
-      await exportButton?.dispatchEvent('click');
+      await exportWhileTyping(page, 'W'.repeat(120));
       await page.getByText('This can’t be exported yet').waitFor();
     },
   },
   {
     name: 'export-building',
     async run(page) {
-      await openSheet(page, 'QR code stand');
+      await openSheet(page);
       await pressButton(page, 'Close');
-      await pauseTasks(page);
-      await pressButton(page, 'Export');
+      // The build waits for the Hebrew font, whose request is never answered.
+      await page.route(/Hebrew/, () => undefined);
+      await exportWhileTyping(page, 'שלום');
       await page.getByText('Checking the model…').waitFor();
     },
   },
@@ -104,7 +108,7 @@ export const exportScenarios: Scenario[] = [
     name: 'export-writing',
     async run(page) {
       await openSheet(page, 'QR code stand');
-      await pauseTasks(page);
+      await pauseWriting(page);
       await pressButton(page, 'Save to device');
       await page.getByText('Writing the file…').waitFor();
     },
@@ -128,11 +132,17 @@ export const exportScenarios: Scenario[] = [
   {
     name: 'export-uploading',
     async run(page) {
-      await openSheetOfSavedDesign(page);
-      // The upload starts by reading the queued file, and this read never completes.
-      await page.evaluate('IDBObjectStore.prototype.get = () => new EventTarget(); undefined');
+      await openSheetOfSavedDesign(page, FILE_FAULT_EMAILS.stalled);
       await exportFile(page);
       await page.getByText('Uploading a copy').waitFor();
+    },
+  },
+  {
+    name: 'export-upload-failed',
+    async run(page) {
+      await openSheetOfSavedDesign(page, FILE_FAULT_EMAILS.failing);
+      await exportFile(page);
+      await page.getByRole('button', { name: 'Retry upload', exact: true }).waitFor();
     },
   },
   {

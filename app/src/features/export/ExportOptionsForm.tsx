@@ -6,16 +6,16 @@ import {
   type ExportFormat,
   type ExportUnit,
 } from '@label-designer/generator/export/options';
-import type { Slicer } from '@label-designer/generator/print/printer';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStores } from '../../AppContext';
 import { playHaptic } from '../../ui/haptics';
 import { Notice } from '../../ui/Notice';
-import { SegmentedControl, type SegmentOption } from '../../ui/SegmentedControl';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { SLICER_OPTIONS } from '../printer/slicerOptions';
 import { FormatCard } from './FormatCard';
 
 const FORMAT_TEXTS: Record<ExportFormat, { title: string; description: string }> = {
@@ -23,11 +23,6 @@ const FORMAT_TEXTS: Record<ExportFormat, { title: string; description: string }>
   stl: { title: 'Works with every printer', description: 'Shape only, colours not included' },
   obj: { title: 'For 3D apps and print services', description: 'Colours in an MTL file' },
 };
-
-const SLICER_OPTIONS: SegmentOption<Slicer>[] = [
-  { value: 'standard', label: 'Bambu, Orca, Cura' },
-  { value: 'prusaSlicer2', label: 'PrusaSlicer 2' },
-];
 
 const UNIT_OPTIONS = EXPORT_UNITS.map((unit) => ({ value: unit, label: unit }));
 const UNIT_NAMES: Record<ExportUnit, string> = { mm: 'millimetres', cm: 'centimetres', inch: 'inches' };

@@ -43,6 +43,15 @@ export const PrintAdvice = observer(function PrintAdvice({ model, onOpenPrinter 
         model={model}
         changeNote={isChangeInFile ? 'The change is already in the file.' : undefined}
       />
+      {isPreviewShown && (
+        <View style={styles.preview}>
+          <Viewport
+            content={{ kind: 'model', model }}
+            colorBands={colorBands}
+            description="The model in the colours that one nozzle prints"
+          />
+        </View>
+      )}
       <View style={styles.actions}>
         <Button
           variant="outline"
@@ -60,15 +69,6 @@ export const PrintAdvice = observer(function PrintAdvice({ model, onOpenPrinter 
           onPress={onOpenPrinter}
         />
       </View>
-      {isPreviewShown && (
-        <View style={styles.preview}>
-          <Viewport
-            content={{ kind: 'model', model }}
-            colorBands={colorBands}
-            description="The model in the colours that one nozzle prints"
-          />
-        </View>
-      )}
     </View>
   );
 });

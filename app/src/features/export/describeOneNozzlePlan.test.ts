@@ -14,7 +14,7 @@ async function describeDesign(params, templateId = 'nameplate') {
 test('raised text names the layer and its height', async () => {
   const sentences = await describeDesign({ ...NAME_PLATE, border: false });
 
-  expect(sentences).toEqual(['With one nozzle, change filament at layer 16 (3.2 mm).']);
+  expect(sentences).toEqual(['With one nozzle, change filament at layer 16 (3.2\u00a0mm).']);
 });
 
 test('a border of a third colour is said to match raised text', async () => {
@@ -23,7 +23,7 @@ test('a border of a third colour is said to match raised text', async () => {
 
 test('engraved text starts in the text colour, and its border matches the base', async () => {
   expect(await describeDesign({ ...NAME_PLATE, embossMode: 'engraved' })).toEqual([
-    'With one nozzle, start in the text colour and change filament at layer 10 (2 mm).',
+    'With one nozzle, start in the text colour and change filament at layer 10 (2\u00a0mm).',
     'The border will match the base.',
   ]);
 });

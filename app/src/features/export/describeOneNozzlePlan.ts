@@ -21,7 +21,7 @@ function startsWithText(change: FilamentChange, model: Model): boolean {
 }
 
 function describeChange(change: FilamentChange, model: Model): string {
-  const position = `layer ${change.layerNumber} (${change.heightMm} mm)`;
+  const position = `layer ${change.layerNumber} (${change.heightMm}\u00a0mm)`;
   return startsWithText(change, model)
     ? `With one nozzle, start in the text colour and change filament at ${position}.`
     : `With one nozzle, change filament at ${position}.`;

@@ -9,6 +9,8 @@ import type { EditorDocument } from '../editor/EditorDocument';
 import { renderThumbnail } from '../thumbnail/renderThumbnail';
 import type { ExportSource } from './exportSource';
 
+const TYPICAL_THUMBNAIL_BYTES = 10_000;
+
 /** Exports the document's current parameters, even if the preview still shows earlier ones. */
 export async function prepareLabelSource(
   editorDocument: EditorDocument,
@@ -30,18 +32,20 @@ function* createLabelSource(title: string, model: Model): Task<ExportSource> {
     obj: yield* checkLabels(labels, 'obj'),
   };
   const weightGrams = estimateWeightGrams(model);
-  const thumbnailPng = yield* renderThumbnail(model);
 
   return {
     getEstimate({ format, unit }) {
       const check = checks[format];
       if (!check.ok) return check;
-      const thumbnailBytes = format === '3mf' ? thumbnailPng.length : 0;
+      const thumbnailBytes = format === '3mf' ? TYPICAL_THUMBNAIL_BYTES : 0;
       const sizeBytes = estimateFileSize(format, check.triangleCount, unit) + thumbnailBytes;
       return { triangleCount: check.triangleCount, sizeBytes, weightGrams };
     },
 
-    writeFile: (options) =>
-      exportLabels(title, [centerLabel(title, model, options.printer)], { ...options, thumbnailPng }),
+    *writeFile(options) {
+      const thumbnailPng = options.format === '3mf' ? yield* renderThumbnail(model) : undefined;
+      const label = centerLabel(title, model, options.printer);
+      return yield* exportLabels(title, [label], { ...options, thumbnailPng });
+    },
   };
 }

@@ -1,10 +1,7 @@
 import { transformAsync } from '@babel/core';
-import { execFile } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
-
-const APP_DIRECTORY = path.resolve(import.meta.dirname, '../../../app');
+import { runExpo } from '../runExpo';
 
 /**
  * Bundles `entryPath` with Metro as a release build of the app is bundled, then lowers the syntax
@@ -13,14 +10,14 @@ const APP_DIRECTORY = path.resolve(import.meta.dirname, '../../../app');
 export async function bundleForHermes(entryPath: string, outputDirectory: string): Promise<string> {
   const bundlePath = path.join(outputDirectory, 'metro-bundle.js');
   const options = ['--platform', 'android', '--dev', 'false', '--minify', 'false'];
-  await promisify(execFile)(
-    'npx',
-    ['expo', 'export:embed', ...options, '--entry-file', entryPath, '--bundle-output', bundlePath],
-    {
-      cwd: APP_DIRECTORY,
-      env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    },
-  );
+  await runExpo('app', [
+    'export:embed',
+    ...options,
+    '--entry-file',
+    entryPath,
+    '--bundle-output',
+    bundlePath,
+  ]);
   const result = await transformAsync(await readFile(bundlePath, 'utf8'), {
     filename: bundlePath,
     babelrc: false,

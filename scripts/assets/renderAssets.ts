@@ -7,7 +7,7 @@ import {
   renderPixels,
   type PictureOptions,
 } from '@label-designer/app/src/features/thumbnail/renderThumbnail';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { createNodeFontLibrary } from '../lib/createNodeFontLibrary';
 
 const ASSETS_URL = new URL('../../app/assets/', import.meta.url);
@@ -46,7 +46,7 @@ async function renderDesign(params: DesignParams, options: PictureOptions) {
 }
 
 /** A palette makes the file several times smaller, and flat colours need few entries. */
-async function writePng(image: sharp.Sharp, url: URL): Promise<void> {
+async function writePng(image: Sharp, url: URL): Promise<void> {
   await writeFile(url, await image.png({ palette: true, dither: 0 }).toBuffer());
 }
 

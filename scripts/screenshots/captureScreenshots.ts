@@ -40,6 +40,8 @@ async function captureScenario(
     ...variant.options,
   });
   try {
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.safeAreaInsets ?? {} });
     await page.getByRole('button').first().waitFor();
     await scenario.run?.(page);
     if (variant.fontScale) await scaleText(page, variant.fontScale);

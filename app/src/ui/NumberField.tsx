@@ -3,7 +3,7 @@ import { Platform, Pressable, useWindowDimensions, type TextInput } from 'react-
 import { parseDecimal, roundDecimal } from './decimal';
 import { Input } from './Input';
 import { MAX_FONT_SCALE, Text } from './Text';
-import { createThemedStyles, DISABLED_OPACITY, MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from './theme';
+import { createThemedStyles, DISABLED_OPACITY, MIN_TOUCH_SIZE, RADIUS, TYPOGRAPHY } from './theme';
 
 export interface NumberFieldProps {
   label: string;
@@ -18,7 +18,11 @@ export interface NumberFieldProps {
   onChangeEnd?: () => void;
 }
 
-const INPUT_WIDTH = 44;
+/** Fits five characters and a unit, so that the slider beside the box keeps its length during a drag. */
+const BOX_WIDTH = 80;
+const DIGIT_WIDTH = 9.8;
+const CARET_WIDTH = 2;
+const MAX_LENGTH = 8;
 
 /** iOS's decimal pad has no minus key. */
 const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
@@ -35,16 +39,17 @@ export function NumberField({
   onChangeEnd,
 }: NumberFieldProps) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const textScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   // Stands in for `value` until typing ends, so that a half-typed number is not reformatted.
   const [typedText, setTypedText] = useState<string | null>(null);
+  const text = typedText ?? String(roundDecimal(value));
   const isInRange = (number: number) => number >= min && number <= max;
 
-  function handleChangeText(text: string) {
-    const number = parseDecimal(text);
-    setTypedText(text);
+  function handleChangeText(newText: string) {
+    const number = parseDecimal(newText);
+    setTypedText(newText);
     if (number !== null && isInRange(number)) onChange(number);
   }
 
@@ -63,6 +68,7 @@ export function NumberField({
       onPress={() => inputRef.current?.focus()}
       style={[
         styles.box,
+        { minWidth: BOX_WIDTH * textScale },
         isFocused && styles.focused,
         hasError && styles.invalid,
         disabled && styles.disabled,
@@ -72,7 +78,7 @@ export function NumberField({
         ref={inputRef}
         aria-label={unit ? `${label} in ${unit}` : `${label} value`}
         aria-invalid={hasError}
-        value={typedText ?? String(roundDecimal(value))}
+        value={text}
         onChangeText={handleChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
@@ -83,11 +89,9 @@ export function NumberField({
         readOnly={disabled}
         keyboardType={min < 0 ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
         enterKeyHint="done"
+        maxLength={MAX_LENGTH}
         selectTextOnFocus
-        style={[
-          styles.input,
-          { width: INPUT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE), textAlign: unit ? 'right' : 'center' },
-        ]}
+        style={[styles.input, { width: (Math.max(1, text.length) * DIGIT_WIDTH + CARET_WIDTH) * textScale }]}
       />
       {unit ? (
         <Text aria-hidden variant="caption" color="secondary">
@@ -100,13 +104,10 @@ export function NumberField({
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   box: {
-    minWidth: 80,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 3,
-    paddingRight: SPACING.sm,
     borderRadius: RADIUS.sm,
     borderWidth: 1.5,
     borderColor: colors.field,
@@ -117,6 +118,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   disabled: { opacity: DISABLED_OPACITY },
   input: {
     alignSelf: 'stretch',
+    textAlign: 'center',
     fontFamily: TYPOGRAPHY.label.fontFamily,
     fontSize: TYPOGRAPHY.label.fontSize,
   },

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -32,6 +32,11 @@ const SCRIM_OPACITY = 0.5;
 /** The distance that a finger moves before the sheet decides whether it is being dragged. */
 const DRAG_THRESHOLD: [number, number] = [-12, 12];
 
+/** Starts a browser's Tab order at the sheet. A field with `autoFocus` mounts later and takes over. */
+function takeKeyboardFocus(view: View | null): void {
+  if (Platform.OS === 'web') view?.focus();
+}
+
 /** The visible part of a `Sheet`: it slides in when mounted, and out when `isOpen` becomes `false`. */
 export function SheetPanel({
   isOpen,
@@ -56,6 +61,11 @@ export function SheetPanel({
     if (isOpen && isDismissible) onClose();
   }
 
+  // React Native's types omit `onKeyDown`, which react-native-web passes to the browser.
+  const browserProps = {
+    onKeyDown: ({ key }: { key: string }) => key === 'Escape' && requestClose(),
+  };
+
   useBackButton(isOpen, requestClose);
   useAnnouncement(title);
   useEffect(() => {
@@ -66,8 +76,10 @@ export function SheetPanel({
     <View
       aria-hidden={!isOpen}
       onAccessibilityEscape={requestClose}
+      {...browserProps}
       style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }]}
     >
+      <View ref={takeKeyboardFocus} tabIndex={-1} />
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
         <Pressable
           aria-hidden
@@ -130,7 +142,7 @@ export function SheetPanel({
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
               style={styles.scrollArea}
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[styles.content, { paddingBottom: footer ? SPACING.sm : SPACING.lg }]}
             >
               {children}
             </ScrollView>
@@ -169,7 +181,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.lg,
     paddingHorizontal: PANEL_PADDING,
     paddingTop: SPACING.xs,
+  },
+  footer: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.sm,
+    paddingHorizontal: PANEL_PADDING,
     paddingBottom: SPACING.lg,
   },
-  footer: { gap: SPACING.sm, paddingHorizontal: PANEL_PADDING, paddingBottom: SPACING.lg },
 }));

@@ -1,5 +1,6 @@
 import type { Scenario } from '../scenario';
 import { accountScenarios } from './account';
+import { appScenarios } from './app';
 import { authScenarios } from './auth';
 import { editorScenarios } from './editor';
 import { exportScenarios } from './export';
@@ -10,6 +11,7 @@ import { licencesScenarios } from './licences';
 import { printerScenarios } from './printer';
 
 export const SCENARIOS: Scenario[] = [
+  ...appScenarios,
   ...galleryScenarios,
   ...editorScenarios,
   ...authScenarios,

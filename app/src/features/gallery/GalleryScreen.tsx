@@ -14,6 +14,7 @@ import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { SPACING } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { DraftStrip } from '../editor/DraftStrip';
 import { CategoryFilter } from './CategoryFilter';
 import { TemplateCard } from './TemplateCard';
 
@@ -85,6 +86,7 @@ export function GalleryScreen() {
         renderItem={({ item }) => (
           <TemplateCard template={item} width={cardWidth} onPress={() => openTemplate(item)} />
         )}
+        ListHeaderComponent={isFiltered ? null : DraftStrip}
         ListEmptyComponent={noMatchState}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

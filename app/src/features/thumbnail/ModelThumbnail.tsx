@@ -22,9 +22,11 @@ export function ModelThumbnail({ model, hasBackground = true, style }: ModelThum
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
-    const size = hasBackground ? undefined : ILLUSTRATION_SIZE;
     import('./renderThumbnail')
-      .then(({ renderThumbnail }) => runTaskInSlices(renderThumbnail(model, size), { signal }))
+      .then(({ renderPng, renderThumbnail }) =>
+        hasBackground ? renderThumbnail(model) : renderPng(model, ILLUSTRATION_SIZE),
+      )
+      .then((task) => runTaskInSlices(task, { signal }))
       .then((pngBytes) => setSource(toPngSource(pngBytes)))
       .catch((error: unknown) => {
         if (!signal.aborted) console.warn('renderThumbnail failed', error);

@@ -17,7 +17,7 @@ export interface PictureOptions extends Size {
   fillRatio?: number;
 }
 
-const DEFAULT_OPTIONS = { width: 240, height: 192 };
+const THUMBNAIL_SIZE = { width: 240, height: 192 };
 const SHADOW_OPACITY = 0.22;
 
 function createCamera(model: Model, size: Size, fillRatio: number): PerspectiveCamera {
@@ -89,7 +89,16 @@ export function* renderPixels(model: Model, options: PictureOptions): Task<Uint8
 }
 
 /** Returns a PNG of `model` with a transparent background. */
-export function* renderThumbnail(model: Model, options: PictureOptions = DEFAULT_OPTIONS): Task<Uint8Array> {
+export function* renderPng(model: Model, options: PictureOptions): Task<Uint8Array> {
   const data = yield* renderPixels(model, options);
   return encodePng({ width: options.width, height: options.height, data }, { zlib: { level: 1 } });
+}
+
+const thumbnails = new WeakMap<Model, Uint8Array>();
+
+/** Returns the small PNG that stands for `model` in lists and in exported files. */
+export function* renderThumbnail(model: Model): Task<Uint8Array> {
+  const pngBytes = thumbnails.get(model) ?? (yield* renderPng(model, THUMBNAIL_SIZE));
+  thumbnails.set(model, pngBytes);
+  return pngBytes;
 }

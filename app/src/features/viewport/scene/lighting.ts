@@ -8,9 +8,9 @@ export const FULL_LIGHT_COSINE = 0.9;
 /** A surface at most this aligned with the light shows its shaded colour. */
 export const FULL_SHADE_COSINE = -0.55;
 
-const SHADE_BRIGHTNESS = 0.56;
+const SHADE_BRIGHTNESS = 0.6;
 /** Above 1, so that a shaded colour gains saturation instead of turning grey. */
-const SHADE_GAMMA = 1.25;
+const SHADE_GAMMA = 1.45;
 /** The sheen that keeps the shape of a black part visible. */
 const DARK_SHEEN = 0.12;
 

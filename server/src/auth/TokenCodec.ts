@@ -1,3 +1,5 @@
+import { createSecretKey, type KeyObject } from 'node:crypto';
+
 import { ID_TOKEN_LIFETIME_SECONDS } from '@label-designer/api/auth';
 import { jwtVerify, SignJWT } from 'jose';
 
@@ -17,13 +19,13 @@ export interface RefreshClaims extends SessionClaims {
 
 /** Signs and verifies tokens. Whether their session still exists is for `SessionService` to check. */
 export class TokenCodec {
-  private readonly idTokenKey: Uint8Array;
+  private readonly idTokenKey: KeyObject;
 
   constructor(
     private readonly signer: Signer,
     private readonly clock: Clock,
   ) {
-    this.idTokenKey = Buffer.from(signer.sign('idTokenKey'), 'base64url');
+    this.idTokenKey = createSecretKey(signer.sign('idTokenKey'), 'base64url');
   }
 
   async createIdToken({ userId, sessionId }: SessionClaims): Promise<{ idToken: string; expiresAt: string }> {

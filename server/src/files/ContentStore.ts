@@ -2,11 +2,14 @@ import { createHash, randomUUID } from 'node:crypto';
 
 import type { FileKind } from '@label-designer/api/fileKeys';
 import { assertWithinSizeLimit } from '@label-designer/api/files';
+import pLimit from 'p-limit';
 
 import type { Clock } from '../clock';
 import type { Database } from '../database/database';
 
 const CHUNK_BYTES = 512 * 1024;
+/** Well below the size of the pool, so that large transfers leave connections for other requests. */
+const MAX_BULK_QUERY_COUNT = 3;
 
 /** The immutable bytes of one upload. They are invisible until a row of `files` refers to them. */
 export interface Content {
@@ -20,6 +23,8 @@ export interface Content {
  * in memory, and holds no connection or lock while it waits for a slow client.
  */
 export class ContentStore {
+  private readonly runBulkQuery = pLimit(MAX_BULK_QUERY_COUNT);
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
@@ -37,10 +42,10 @@ export class ContentStore {
         assertWithinSizeLimit(kind, sizeBytes);
         hash.update(data);
         const createdAt = this.clock.getCurrentDate();
-        await this.database
+        const insert = this.database
           .insertInto('fileChunks')
-          .values({ contentId, chunkIndex, userId, data, createdAt })
-          .execute();
+          .values({ contentId, chunkIndex, userId, data, createdAt });
+        await (sizeBytes < CHUNK_BYTES ? insert.execute() : this.runBulkQuery(() => insert.execute()));
         chunkIndex++;
       }
     } catch (error) {
@@ -55,12 +60,16 @@ export class ContentStore {
     yield firstChunk;
     let readBytes = firstChunk.length;
     for (let chunkIndex = 1; readBytes < sizeBytes; chunkIndex++) {
-      const { data } = await this.database
+      const select = this.database
         .selectFrom('fileChunks')
         .select('data')
         .where('contentId', '=', contentId)
-        .where('chunkIndex', '=', chunkIndex)
-        .executeTakeFirstOrThrow(() => new Error(`Content ${contentId} was deleted during its download`));
+        .where('chunkIndex', '=', chunkIndex);
+      const { data } = await this.runBulkQuery(() =>
+        select.executeTakeFirstOrThrow(
+          () => new Error(`Content ${contentId} was deleted during its download`),
+        ),
+      );
       readBytes += data.length;
       yield data;
     }

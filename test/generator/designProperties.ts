@@ -1,9 +1,13 @@
 import { isFieldApplicable } from '@label-designer/generator/design/applicability';
 import { applyEdit } from '@label-designer/generator/design/editDesign';
 import type { DesignParams } from '@label-designer/generator/design/params';
+import { CURVE_TOLERANCE_MM, toMillimetres } from '@label-designer/generator/geometry/grid';
 import type { Model } from '@label-designer/generator/model/model';
+import { planDesign } from '@label-designer/generator/model/planDesign';
+import { computePrintBounds } from '@label-designer/generator/model/printBounds';
+import { runTask } from '@label-designer/generator/task/task';
 import { expect } from 'vitest';
-import { buildParams } from './buildDesign';
+import { buildParams, fonts } from './buildDesign';
 import { expectGuarantees } from './guarantees';
 import { withManifold } from './manifold';
 
@@ -53,9 +57,25 @@ export function expectMargins({ pieces: [label], letters, params }: Model): void
   });
 }
 
+/** Asserts that the bounds known before meshing, by which beds are packed, contain the model. */
+function expectPrintBounds({ params, printBox }: Model): void {
+  const result = runTask(planDesign(params, fonts));
+  expect(result.ok, 'the parameters as built are valid').toBe(true);
+  if (!result.ok) return;
+  const { minX, minY, maxX, maxY } = computePrintBounds(result.plan);
+  const overhangsMm = [
+    toMillimetres(minX) - printBox.min[0],
+    toMillimetres(minY) - printBox.min[1],
+    printBox.max[0] - toMillimetres(maxX),
+    printBox.max[1] - toMillimetres(maxY),
+  ];
+  expect(Math.max(...overhangsMm), 'overhang beyond the print bounds').toBeLessThan(CURVE_TOLERANCE_MM);
+}
+
 export async function expectBuildableDesign(params: DesignParams): Promise<void> {
   const model = await buildWithFixes(params);
   if (!model) return;
   expectGuarantees(model);
   expectMargins(model);
+  expectPrintBounds(model);
 }

@@ -15,6 +15,10 @@ describe('applyEdit', () => {
     });
   });
 
+  test('the brick shape turns the border off', () => {
+    expect(applyEdit(nameplate, { shape: 'brick' }).border).toBe(false);
+  });
+
   test('leaving the brick shape removes the studs', () => {
     expect(applyEdit(brick, { shape: 'oval' }).mounting).toBe('none');
   });

@@ -17,6 +17,8 @@ export function applyEdit(params: DesignParams, patch: Partial<DesignParams>): D
   if (patch.shape !== undefined && getMountingDisabledReason(edited, edited.mounting) !== null) {
     edited.mounting = edited.shape === 'brick' ? 'studs' : 'none';
   }
+  // A border would keep other bricks from seating.
+  if (patch.shape === 'brick' && params.shape !== 'brick') edited.border = false;
   if (patch.widthMm !== undefined && patch.autoWidth === undefined) edited.autoWidth = false;
   if (patch.embossMode === 'qr' && edited.qrPayload === null) edited.qrPayload = edited.text;
 

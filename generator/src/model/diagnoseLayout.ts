@@ -5,6 +5,7 @@ import { hasLetters } from '../design/applicability';
 import type { DesignFix, DesignIssue } from '../design/issue';
 import { formatLength } from '../design/length';
 import { LIMITS } from '../design/limits';
+import type { Mounting } from '../design/options';
 import type { DesignParams } from '../design/params';
 import { MIN_EDGE_DISTANCE_MM } from '../plate/holes';
 import { layoutPlate } from '../plate/layoutPlate';
@@ -15,6 +16,12 @@ import { findSizeFix } from './sizeFix';
 
 /** A resize aims at letters of this size, which print well and leave auto-fit room for further typing. */
 const READABLE_FONT_SIZE_MM = 6;
+
+const OPENING_NAMES: Partial<Record<Mounting, string>> = {
+  keyring: 'The hole',
+  tieSlots: 'Each slot',
+  magnet: 'The magnet pocket',
+};
 
 const SHRINK_FIX: DesignFix = { label: 'Shrink the text to fit', patch: { autoFit: true } };
 const WRAP_FIX: DesignFix = { label: 'Wrap the text to fit', patch: { autoFit: true, wordWrap: true } };
@@ -53,12 +60,11 @@ function* findFitFix(params: DesignParams, fonts: FontLibrary): Task<DesignFix |
 }
 
 function describeMountingError({ mounting }: DesignParams): DesignIssue {
-  const material = `${formatLength(MIN_EDGE_DISTANCE_MM)} of material`;
-  if (mounting === 'magnet') {
-    return { field: 'magnetDiameterMm', message: `The magnet pocket needs ${material} around it` };
-  }
-  const subject = { keyring: 'The hole', tieSlots: 'Each slot' }[mounting as string] ?? 'Each hole';
-  return { field: 'holeDiameterMm', message: `${subject} needs ${material} around it` };
+  const subject = OPENING_NAMES[mounting] ?? 'Each hole';
+  return {
+    field: mounting === 'magnet' ? 'magnetDiameterMm' : 'holeDiameterMm',
+    message: `${subject} needs ${formatLength(MIN_EDGE_DISTANCE_MM)} of material around it`,
+  };
 }
 
 function doesQrCodeFit(params: DesignParams): boolean {

@@ -1,7 +1,15 @@
-import { area, EndType, FillRule, inflatePaths, JoinType, ramerDouglasPeucker, union } from 'clipper2-ts';
+import {
+  area,
+  EndType,
+  FillRule,
+  inflatePaths,
+  JoinType,
+  ramerDouglasPeucker,
+  simplifyPath,
+  union,
+} from 'clipper2-ts';
 import type { DesignParams } from '../design/params';
-import { offsetRegion } from '../geometry/booleans';
-import { toGridUnits } from '../geometry/grid';
+import { CURVE_TOLERANCE_MM, toGridUnits } from '../geometry/grid';
 import {
   computeBounds,
   createFootprint,
@@ -13,6 +21,7 @@ import {
 import type { Task } from '../task/task';
 import { findBridges } from './bridges';
 import { getEdgeDistanceMm } from './holes';
+import { insetSmoothContour } from './insetSmoothContour';
 import { getContentMargin } from './margins';
 import type { Plate } from './plate';
 import { findOuterContour } from './plateRegions';
@@ -22,7 +31,7 @@ import { createRectangle } from './polygons';
 const FILLET_RADIUS = toGridUnits(2);
 
 /** The outline is far from the letters, so it need not follow them as closely as the letters do their font. */
-const TOLERANCE = toGridUnits(0.04);
+const TOLERANCE = toGridUnits(0.06);
 
 /** Material around a hole beyond the minimum, for strength. */
 const LUG_REINFORCEMENT_MM = 0.6;
@@ -101,5 +110,7 @@ export function* traceTextOutline(plate: Plate, content: Footprint[], params: De
   yield;
   const grownOutline = findOuterContour(union([...grownContours, ...bridges], FillRule.NonZero));
   yield;
-  return findOuterContour(offsetRegion([grownOutline], -FILLET_RADIUS));
+  // Intersections leave edges too short to have a reliable direction, which simplifying removes.
+  const smoothOutline = simplifyPath(grownOutline, toGridUnits(CURVE_TOLERANCE_MM) / 2);
+  return findOuterContour(insetSmoothContour(smoothOutline, FILLET_RADIUS));
 }

@@ -66,7 +66,7 @@ const ReadyPanel = observer(function ReadyPanel({ store, batch }: { store: BedsS
   const { plan, sampleModel } = batch;
   const { labelCount, weightGrams } = computeBatchTotals(plan);
   const title = `${formatCount(labelCount, 'label')} on ${formatCount(plan.beds.length, 'bed')}`;
-  const files = plan.beds.length === 1 ? 'One file' : 'A ZIP with a file for each bed';
+  const files = plan.beds.length === 1 ? 'One file' : 'One file a bed, zipped';
   useAnnouncement(title);
 
   return (
@@ -108,11 +108,7 @@ const PrinterRow = observer(function PrinterRow({ hasPrimeTower = false }: { has
       <ListRow
         icon={Printer}
         title={printer.name}
-        description={
-          hasPrimeTower
-            ? 'The back right corner is kept free. Put your slicer’s prime tower there.'
-            : 'My printer'
-        }
+        description={hasPrimeTower ? 'Put the prime tower in the grey corner' : 'My printer'}
         onPress={() => router.push('/printer')}
       />
     </Card>

@@ -14,6 +14,7 @@ import { BedsStore } from './BedsStore';
 import { BedStage } from './BedStage';
 
 const WIDE_PANEL_WIDTH = 420;
+const MIN_PHONE_PANEL_HEIGHT = 252;
 
 /** The list's labels on the printer's beds, from where they are exported. */
 export const BedsScreen = observer(function BedsScreen() {
@@ -67,7 +68,9 @@ const useStyles = createThemedStyles(({ colors, shadow }) => ({
   wideScreen: { flexDirection: 'row' },
   // A fixed height keeps the viewport's size, and so its drawing buffer, the same in every state.
   phonePanel: {
-    height: '42%',
+    boxSizing: 'content-box',
+    height: '32%',
+    minHeight: MIN_PHONE_PANEL_HEIGHT,
     borderTopLeftRadius: RADIUS.lg,
     borderTopRightRadius: RADIUS.lg,
     backgroundColor: colors.background,

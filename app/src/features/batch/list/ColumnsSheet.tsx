@@ -47,7 +47,6 @@ export function ColumnsSheet({ isOpen, onClose, list, embossMode, onChange }: Co
       isOpen={isOpen}
       onClose={onClose}
       title="Columns"
-      subtitle="Columns on the same line are joined"
       footer={<Button label="Done" onPress={onClose} />}
     >
       {list.rows.length > 0 && (
@@ -81,6 +80,11 @@ export function ColumnsSheet({ isOpen, onClose, list, embossMode, onChange }: Co
           </View>
         </View>
       ))}
+      {list.columnRoles.length > 1 && (
+        <Text variant="caption" color="secondary">
+          Columns on the same line are joined with a space.
+        </Text>
+      )}
       {canSplitAtCommas(list) && (
         <Button
           variant="secondary"

@@ -7,7 +7,8 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../ui/Chip';
 import { Notice } from '../../../ui/Notice';
-import { SPACING } from '../../../ui/theme';
+import { Text } from '../../../ui/Text';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme';
 import { useToast } from '../../../ui/Toast';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import type { EditorDocument } from '../../editor/EditorDocument';
@@ -84,6 +85,16 @@ const RowFilters = observer(function RowFilters({ store }: { store: ListStore })
       tone: 'amber',
     },
   ] as const;
+  const shownOptions = options.filter(({ filter, count }) => count > 0 || store.filter === filter);
+  if (shownOptions.length === 0) {
+    return (
+      <View style={styles.filters}>
+        <Text variant="captionStrong" color="secondary" style={styles.caption}>
+          {`${formatCount(store.rows.length, 'row')} · tap one to edit it`}
+        </Text>
+      </View>
+    );
+  }
   return (
     <View role="radiogroup" aria-label="Rows to show" style={styles.filters}>
       <Chip
@@ -92,24 +103,24 @@ const RowFilters = observer(function RowFilters({ store }: { store: ListStore })
         isSelected={store.filter === 'all'}
         onPress={() => store.setFilter('all')}
       />
-      {options
-        .filter(({ filter, count }) => count > 0 || store.filter === filter)
-        .map(({ filter, label, icon, tone }) => (
-          <Chip
-            key={filter}
-            role="radio"
-            label={label}
-            icon={icon}
-            tone={tone}
-            isSelected={store.filter === filter}
-            onPress={() => store.setFilter(filter)}
-          />
-        ))}
+      {shownOptions.map(({ filter, label, icon, tone }) => (
+        <Chip
+          key={filter}
+          role="radio"
+          label={label}
+          icon={icon}
+          tone={tone}
+          isSelected={store.filter === filter}
+          onPress={() => store.setFilter(filter)}
+        />
+      ))}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingBottom: SPACING.sm },
-  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  // The same height with chips and without, so that the rows do not move while one is edited.
+  filters: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  caption: { alignSelf: 'flex-end', paddingHorizontal: SPACING.xs },
 });

@@ -5,7 +5,7 @@ import { RowChecker } from '@label-designer/generator/batch/RowChecker';
 import type { DesignIssue } from '@label-designer/generator/design/issue';
 import type { DesignParams } from '@label-designer/generator/design/params';
 import type { Printer } from '@label-designer/generator/print/printer';
-import { autorun, computedStruct, makeAutoObservable, observableRef } from 'mobx';
+import { computedStruct, makeAutoObservable, observableRef, reaction } from 'mobx';
 import { runTaskInSlices } from '../../../services/runTaskInSlices';
 import type { EditorDocument } from '../../editor/EditorDocument';
 import type { FontStore } from '../../fonts/FontStore';
@@ -47,7 +47,11 @@ export class ListStore {
       dependencies: false,
       controller: false,
     });
-    this.stopObserving = autorun(() => void this.checkRows(this.labelRows, this.checker));
+    this.stopObserving = reaction(
+      () => [this.labelRows, this.checker],
+      () => void this.checkRows(),
+      { fireImmediately: true },
+    );
   }
 
   get rows(): RowView[] {
@@ -118,7 +122,7 @@ export class ListStore {
   }
 
   retryCheck(): void {
-    void this.checkRows(this.labelRows, this.checker);
+    void this.checkRows();
   }
 
   dispose(): void {
@@ -150,7 +154,8 @@ export class ListStore {
     return { all: this.rows, errors: this.errorRows, duplicates: this.duplicateRows }[filter];
   }
 
-  private async checkRows(rows: LabelRow[], checker: RowChecker): Promise<void> {
+  private async checkRows(): Promise<void> {
+    const { labelRows: rows, checker } = this;
     this.controller.abort();
     this.controller = new AbortController();
     const { signal } = this.controller;

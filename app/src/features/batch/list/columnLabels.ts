@@ -39,7 +39,7 @@ export function getColumnName(list: BatchList, columnIndex: number): string {
 /** Returns a summary such as "Name → Line 1 · Qty → Quantity · 2 not used". */
 export function describeColumns(list: BatchList, embossMode: EmbossMode): string {
   const mappings = listRowFields(list.columnRoles, embossMode).map(
-    ({ columnIndex, role }) => `${getColumnName(list, columnIndex)} → ${ROLE_LABELS[role]}`,
+    ({ columnIndex, role }) => `${getColumnName(list, columnIndex)}\u00a0→\u00a0${ROLE_LABELS[role]}`,
   );
   const unusedCount = list.columnRoles.length - mappings.length;
   return [...mappings, ...(unusedCount > 0 ? [`${unusedCount} not used`] : [])].join(' · ');

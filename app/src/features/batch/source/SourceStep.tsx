@@ -69,7 +69,7 @@ const ListFields = observer(function ListFields({ form, isQr }: { form: SourceFo
         autoCorrect={false}
         autoCapitalize={isQr ? 'none' : 'sentences'}
         placeholder={isQr ? QR_EXAMPLE : NAME_EXAMPLE}
-        hint="One label on each line. Cells from a spreadsheet work too."
+        hint="One label a line, or cells from a spreadsheet."
         error={form.textError ?? undefined}
         value={form.text}
         onChangeText={(text) => form.setText(text)}
@@ -91,5 +91,5 @@ const ListFields = observer(function ListFields({ form, isQr }: { form: SourceFo
 const styles = StyleSheet.create({
   introduction: { gap: SPACING.xs, paddingHorizontal: SPACING.xl },
   card: { gap: SPACING.md, padding: SPACING.md },
-  listInput: { minHeight: 116 },
+  listInput: { minHeight: 136 },
 });

@@ -1,13 +1,12 @@
 import type { Page } from 'playwright-core';
-import { TEST_EMAILS, TEST_PASSWORD } from '../../../test/standIns/StubAuthClient';
+import { TEST_EMAILS } from '../../../test/standIns/StubAuthClient';
+import { fillField, pressButton, signIn } from '../../lib/browser/userActions';
 import type { Scenario } from '../scenario';
 
 const FONT_FILES = /\.(otf|ttf)\b/;
 /** What a phone's keyboard leaves of the window. A browser on a desktop shows no keyboard. */
 const WINDOW_ABOVE_KEYBOARD = { width: 390, height: 508 };
 
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
 const selectOption = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
 const typeText = (page: Page, text: string) => page.getByLabel('Label text').fill(text);
 const waitUntilReady = (page: Page) => page.getByRole('button', { name: 'Ready to print' }).waitFor();
@@ -25,10 +24,8 @@ async function stallFonts(page: Page): Promise<void> {
 async function openNameSheet(page: Page): Promise<void> {
   await openTemplate(page, 'Name plate');
   await pressButton(page, 'Save');
-  await page.getByLabel('Email', { exact: true }).fill(TEST_EMAILS.maker);
-  await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
-  await pressButton(page, 'Sign in');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Desk sign');
+  await signIn(page, TEST_EMAILS.maker);
+  await fillField(page, 'Name', 'Desk sign');
 }
 
 async function thinLetters(page: Page): Promise<void> {
@@ -67,7 +64,10 @@ export const editorScenarios: Scenario[] = [
     await pressButton(page, 'Spacing, depth and position');
     await page.getByRole('slider', { name: 'Move up' }).scrollIntoViewIfNeeded();
   }),
-  defineScenario('fonts', 'Keychain', (page) => pressButton(page, 'All fonts')),
+  defineScenario('fonts', 'Keychain', async (page) => {
+    await pressButton(page, 'All fonts');
+    await page.getByRole('dialog').getByRole('radio').last().getByTestId('text-sample').waitFor();
+  }),
   defineScenario('icons', 'Keychain', (page) => pressButton(page, 'Add an icon')),
   defineScenario('sections-closed', 'Keychain', (page) => pressButton(page, 'Text'), true),
   defineScenario('shape', 'Pet tag', (page) => pressButton(page, /^Shape/), true),

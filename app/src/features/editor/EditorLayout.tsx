@@ -72,7 +72,7 @@ const PhoneStage = observer(function PhoneStage({ keyboardHeight }: { keyboardHe
   });
   const heightStyle = useAnimatedStyle(() => ({ height: withTiming(visibleHeight, RESIZE_ANIMATION) }));
   const viewportHeight = fullHeight + PANEL_OVERLAP;
-  const showsChips = keyboardHeight === 0;
+  const showsChips = visibleHeight === fullHeight;
   return (
     <Animated.View style={[{ paddingTop: insets.top }, heightStyle]}>
       <View style={[styles.phoneViewport, { height: viewportHeight }]}>

@@ -1,9 +1,7 @@
-const STAGE_SHARE = 0.47;
-/** The part of the space under the header that the model keeps when the stage is compact. */
-const COMPACT_MODEL_SHARE = 0.36;
-const MAX_COMPACT_MODEL_HEIGHT = 170;
-/** A window lower than this, as in split screen, has no room for the full stage. */
-const MIN_FULL_WINDOW_HEIGHT = 540;
+/** The part of the visible space under the header that the model gets. */
+const MODEL_SHARE = 0.38;
+const MODEL_SHARE_OVER_KEYBOARD = 0.36;
+const MODEL_SHARE_OVER_EXPANDED_PANEL = 0.2;
 
 interface StageConditions {
   windowHeight: number;
@@ -22,10 +20,14 @@ export interface StageLayout {
 
 export function computeStageLayout(conditions: StageConditions): StageLayout {
   const { windowHeight, keyboardHeight, headerBottom, isPanelExpanded } = conditions;
-  const isCompact = keyboardHeight > 0 || isPanelExpanded || windowHeight < MIN_FULL_WINDOW_HEIGHT;
-  const computeCompactHeight = (availableHeight: number) =>
-    headerBottom + Math.min(MAX_COMPACT_MODEL_HEIGHT, (availableHeight - headerBottom) * COMPACT_MODEL_SHARE);
-  const fullHeight = Math.max(windowHeight * STAGE_SHARE, computeCompactHeight(windowHeight));
-  const visibleHeight = isCompact ? computeCompactHeight(windowHeight - keyboardHeight) : fullHeight;
-  return { fullHeight: Math.round(fullHeight), visibleHeight: Math.round(visibleHeight) };
+  const computeHeight = (share: number, coveredHeight = 0) =>
+    Math.round(headerBottom + (windowHeight - coveredHeight - headerBottom) * share);
+
+  const fullHeight = computeHeight(MODEL_SHARE);
+  if (keyboardHeight > 0)
+    return { fullHeight, visibleHeight: computeHeight(MODEL_SHARE_OVER_KEYBOARD, keyboardHeight) };
+  return {
+    fullHeight,
+    visibleHeight: isPanelExpanded ? computeHeight(MODEL_SHARE_OVER_EXPANDED_PANEL) : fullHeight,
+  };
 }

@@ -40,7 +40,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginBottom: -SPACING.sm,
+    marginBottom: -10,
     paddingRight: SPACING.xs,
     borderTopWidth: 1,
     borderTopColor: colors.divider,

@@ -13,7 +13,7 @@ export const FieldErrors = observer(function FieldErrors({ fields }: { fields: r
       key={index}
       kind="error"
       title={error.message}
-      message={showsStaleModel ? 'The preview shows your last design that worked.' : undefined}
+      message={showsStaleModel ? 'The preview shows your last working design.' : undefined}
       action={createFixAction(document, error)}
     />
   ));

@@ -50,11 +50,6 @@ export function Tile({ label, width, isSelected, disabled = false, renderPicture
   );
 }
 
-/** Returns the scroll offset at which the tile at `index` is visible, with the one before it. */
-export function computeTileOffset(index: number, tileWidth: number): number {
-  return Math.max(0, index - 1.5) * (tileWidth + TILE_GAP);
-}
-
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: {
     gap: 2,

@@ -9,9 +9,11 @@ import { useIsWideLayout } from '../../../ui/useIsWideLayout';
 import { useDocumentValue, useEditor, useParam } from '../EditorContext';
 import { Field } from './Field';
 import { Hint } from './Hint';
-import { computeTileOffset, Tile, TILE_GAP } from './Tile';
+import { Tile, TILE_GAP } from './Tile';
 
-const TILE_WIDTH = 72;
+const TILE_WIDTH = 70;
+/** The number of tiles that show before the selected one at first. */
+const LEADING_TILE_COUNT = 2;
 
 interface TileFieldProps<Name extends 'shape' | 'mounting'> {
   field: Name;
@@ -33,14 +35,12 @@ export const TileField = observer(function TileField<Name extends 'shape' | 'mou
   );
   const isLocked = document.template.lockedFields.includes(field);
   const tileWidth = TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+  const initialOffset = Math.max(0, options.indexOf(value) - LEADING_TILE_COUNT) * (tileWidth + TILE_GAP);
   const hints = [...new Set(disabledReasons)].filter((reason) => reason !== null);
 
   return (
     <Field field={field}>
-      <TileRow
-        label={`Choice of ${field}`}
-        initialOffset={computeTileOffset(options.indexOf(value), tileWidth)}
-      >
+      <TileRow label={`Choice of ${field}`} initialOffset={initialOffset}>
         {options.map((option, index) => (
           <Tile
             key={option}

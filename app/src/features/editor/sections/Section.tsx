@@ -93,5 +93,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   title: { flexShrink: 1 },
   summary: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end', overflow: 'hidden' },
-  body: { gap: SPACING.md, padding: SPACING.md },
+  body: { gap: 10, padding: SPACING.md },
 }));

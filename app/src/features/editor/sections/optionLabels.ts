@@ -1,11 +1,4 @@
-import type { EmbossMode, Mounting, PartName, Shape } from '@label-designer/generator/design/options';
-
-export const EMBOSS_MODE_LABELS: Record<EmbossMode, string> = {
-  raised: 'Raised',
-  engraved: 'Engraved',
-  braille: 'Braille',
-  qr: 'QR',
-};
+import type { Mounting, PartName, Shape } from '@label-designer/generator/design/options';
 
 export const SHAPE_LABELS: Record<Shape, string> = {
   rect: 'Rectangle',

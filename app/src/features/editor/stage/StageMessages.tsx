@@ -4,15 +4,13 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { useStores } from '../../../AppContext';
 import { Chip } from '../../../ui/Chip';
-import { Notice } from '../../../ui/Notice';
 import { Spinner } from '../../../ui/Spinner';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme';
 import { useToast } from '../../../ui/Toast';
-import { createFixAction } from '../controls/createFixAction';
 import { useDocumentValue, useEditor } from '../EditorContext';
-import { SECTION_BY_FIELD } from '../sections/sectionFields';
 import { BuildFailureNotice } from './BuildFailureNotice';
+import { HiddenErrorBanner } from './HiddenErrorBanner';
 
 const OFFLINE_MESSAGE = 'You can keep editing and exporting. Saves sync once you’re back online.';
 
@@ -22,7 +20,8 @@ export function StageMessages() {
     <View style={styles.area}>
       <EmptyStageMessage />
       <Indicators />
-      <HiddenErrorNotice />
+      <BuildFailure />
+      <HiddenErrorBanner />
     </View>
   );
 }
@@ -78,27 +77,19 @@ const Indicators = observer(function Indicators() {
   );
 });
 
-/** Shows an error that the open section does not, such as text that a narrower shape no longer holds. */
-const HiddenErrorNotice = observer(function HiddenErrorNotice() {
-  const { document, view } = useEditor();
-  const hasFailed = useDocumentValue(({ preview }) => preview.hasFailed);
-  const error = useDocumentValue(({ preview }) =>
-    preview.errors.find(({ field }) => SECTION_BY_FIELD[field] !== view.openSection),
-  );
-  if (hasFailed) return <BuildFailureNotice preview={document.preview} />;
-  if (!error) return null;
-  const showField = () => view.setOpenSection(SECTION_BY_FIELD[error.field]);
-  return (
-    <Notice
-      kind="error"
-      title={error.message}
-      action={createFixAction(document, error) ?? { label: 'Show the setting', onPress: showField }}
-    />
-  );
+const BuildFailure = observer(function BuildFailure() {
+  const { preview } = useEditor().document;
+  return preview.hasFailed && <BuildFailureNotice preview={preview} />;
 });
 
 const styles = StyleSheet.create({
-  area: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: SPACING.lg, pointerEvents: 'box-none' },
+  area: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.xs,
+    pointerEvents: 'box-none',
+  },
   center: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,21 +1,22 @@
 import { LABEL_FONTS } from '@label-designer/generator/text/fontCatalog';
-import LayoutList from 'lucide-react-native/icons/layout-list';
+import List from 'lucide-react-native/icons/list';
 import { observer } from 'mobx-react-lite';
 import { useRef, useState } from 'react';
-import { FlatList, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, Keyboard, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../../../ui/IconButton';
-import { SPACING } from '../../../../ui/theme';
+import { createThemedStyles, SPACING } from '../../../../ui/theme';
 import { TextSample } from '../../../fonts/TextSample';
-import { computeTileOffset, Tile, TILE_GAP, TILE_PICTURE_HEIGHT } from '../../controls/Tile';
+import { Tile, TILE_GAP, TILE_PICTURE_HEIGHT } from '../../controls/Tile';
 import { useDocumentValue, useEditor, useParam } from '../../EditorContext';
 import { FontSheet } from './FontSheet';
 import { getTileText } from './getTileText';
 
-const TILE_WIDTH = 88;
+const TILE_WIDTH = 80;
 const EMPTY_TEXT_SAMPLE = 'Abc';
 
 /** The list is virtualised because each tile that it renders loads a font. */
 export const FontPicker = observer(function FontPicker() {
+  const styles = useStyles();
   const { document } = useEditor();
   const fontId = useParam('fontId');
   // The previewed text, unlike the typed one, does not change with each keystroke.
@@ -30,7 +31,7 @@ export const FontPicker = observer(function FontPicker() {
 
   function scrollToFont(id: string) {
     const index = LABEL_FONTS.findIndex((font) => font.id === id);
-    list.current?.scrollToOffset({ offset: computeTileOffset(index, tileWidth), animated: false });
+    list.current?.scrollToOffset({ offset: Math.max(0, index - 1) * itemLength, animated: false });
   }
 
   function openSheet() {
@@ -80,7 +81,7 @@ export const FontPicker = observer(function FontPicker() {
           )}
         />
       </View>
-      <IconButton icon={LayoutList} label="All fonts" variant="filled" onPress={openSheet} />
+      <IconButton icon={List} label="All fonts" variant="filled" onPress={openSheet} />
       <FontSheet
         isOpen={isSheetOpen}
         sampleText={sampleText}
@@ -92,8 +93,8 @@ export const FontPicker = observer(function FontPicker() {
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  group: { flex: 1, marginLeft: -SPACING.md },
+  group: { flex: 1, marginLeft: -SPACING.md, borderRightWidth: 1, borderRightColor: colors.divider },
   content: { paddingLeft: SPACING.md },
-});
+}));

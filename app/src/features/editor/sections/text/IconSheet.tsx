@@ -11,7 +11,7 @@ import { createThemedStyles, RADIUS, SPACING, useTheme } from '../../../../ui/th
 import { Touchable } from '../../../../ui/Touchable';
 import { TextSample } from '../../../fonts/TextSample';
 
-const CELL_SIZE = 52;
+const CELL_HEIGHT = 60;
 /** Each icon is drawn from its outlines, so a one-letter search must not draw them all. */
 const MAX_RESULT_COUNT = 36;
 
@@ -82,13 +82,15 @@ function IconPicker({ onSelect }: Pick<IconSheetProps, 'onSelect'>) {
         <View style={styles.grid}>
           {icons.map(({ emoji, name }) => (
             <Touchable key={emoji} aria-label={name} onPress={() => onSelect(emoji)} style={styles.cell}>
-              <TextSample
-                text={emoji}
-                fontId={DEFAULT_FONT_ID}
-                height={30}
-                color={colors.text}
-                align="center"
-              />
+              <View style={styles.face}>
+                <TextSample
+                  text={emoji}
+                  fontId={DEFAULT_FONT_ID}
+                  height={38}
+                  color={colors.text}
+                  align="center"
+                />
+              </View>
             </Touchable>
           ))}
         </View>
@@ -102,17 +104,18 @@ const useStyles = createThemedStyles(({ colors }) => ({
   groupScrollView: { marginHorizontal: -20, flexGrow: 0 },
   groups: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: 20 },
   grid: {
-    minHeight: 4 * (CELL_SIZE + 6),
+    // Holds three rows even for one result, so that the sheet does not jump during a search.
+    minHeight: 3 * CELL_HEIGHT,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'flex-start',
-    gap: 6,
+    marginHorizontal: -3,
   },
-  cell: {
-    width: CELL_SIZE,
-    height: CELL_SIZE,
+  cell: { width: '16.66%', height: CELL_HEIGHT, padding: 3 },
+  face: {
+    flex: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.sm,
     backgroundColor: colors.field,
   },

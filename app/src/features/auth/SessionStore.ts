@@ -29,6 +29,8 @@ interface SignIn {
   readonly user: User;
   idToken?: IdToken;
   pendingRefresh?: Promise<IdToken>;
+  /** This device asked for the account's deletion, so finding the account gone is no expiry. */
+  isDeletionRequested?: boolean;
 }
 
 export interface SessionExpiry {
@@ -72,15 +74,17 @@ export class SessionStore {
 
   /** Deletes the account on the server, then signs out. */
   async deleteAccount(): Promise<void> {
-    if (!this.user) throw createSignedOutError();
+    const signIn = this.currentSignIn;
+    if (!signIn) throw createSignedOutError();
+    signIn.isDeletionRequested = true;
     try {
-      await this.authorize(this.user.userId, (idToken) =>
+      await this.authorize(signIn.user.userId, (idToken) =>
         this.dependencies.authClient.deleteAccount(idToken),
       );
     } catch (error) {
       if (!hasErrorCode(error, 'account_deleted')) throw error;
     }
-    await this.signOut();
+    if (signIn === this.currentSignIn) await this.signOut();
   }
 
   dismissExpiry(): void {
@@ -146,7 +150,9 @@ export class SessionStore {
   /** Ends `signIn` after the server's `rejection`. Returns the error for the requests that it interrupts. */
   private expireSignIn(signIn: SignIn, rejection?: unknown): unknown {
     const isAccountDeleted = hasErrorCode(rejection, 'account_deleted');
-    if (signIn === this.currentSignIn) void this.endSession({ email: signIn.user.email, isAccountDeleted });
+    const expiry =
+      isAccountDeleted && signIn.isDeletionRequested ? null : { email: signIn.user.email, isAccountDeleted };
+    if (signIn === this.currentSignIn) void this.endSession(expiry);
     return isAccountDeleted ? rejection : createSignedOutError();
   }
 

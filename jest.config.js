@@ -12,7 +12,9 @@ const UNTRANSPILED_PACKAGES = [
   '@noble/',
   'arkregex',
   'arktype',
+  'brotli',
   'clipper2-ts',
+  'dfa',
   'fast-png',
   'fontkit',
   'iobuffer',
@@ -24,6 +26,7 @@ const UNTRANSPILED_PACKAGES = [
   'restructure',
   'standard-navigation',
   'three',
+  'unicode-',
   'uuid',
   'yocto-queue',
 ];

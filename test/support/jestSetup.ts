@@ -13,6 +13,9 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 
+// Reanimated's mock lacks this hook. It is added in place, because expo-router installs that mock too.
+Object.assign(jest.requireActual('react-native-reanimated/mock'), { useReducedMotion: () => false });
+
 // Expo's decoder accepts only UTF-8. On the phone, `installTextDecoder` replaces it.
 globalThis.TextDecoder = TextDecoder;
 

@@ -54,7 +54,7 @@ function defineProject(platform, preset) {
     },
     transform: {
       '\\.m?[jt]sx?$': ['babel-jest', babelOptions],
-      '\\.(png|otf|ttf)$': '<rootDir>/test/support/assetTransformer.cjs',
+      '\\.(png|otf|ttf|xml)$': '<rootDir>/test/support/assetTransformer.cjs',
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,

@@ -1,3 +1,5 @@
+import { isIP } from 'node:net';
+
 import { type } from 'arktype';
 
 const MIN_TOKEN_SECRET_LENGTH = 32;
@@ -24,11 +26,7 @@ export interface Settings {
   corsOrigins: string[];
 }
 
-export class SettingsError extends Error {
-  override name = 'SettingsError';
-}
-
-/** Throws a `SettingsError` that names every missing or invalid setting, without its value. */
+/** Throws an error that names every missing or invalid setting, without its value. */
 export function parseSettings(environment: Record<string, string | undefined>): Settings {
   const presentEntries = Object.entries(environment).filter(([, value]) => value?.trim());
   const values = environmentSchema(Object.fromEntries(presentEntries));
@@ -36,7 +34,7 @@ export function parseSettings(environment: Record<string, string | undefined>): 
     const problems = [...values].map(({ propString, code, expected }) =>
       code === 'required' ? `${propString} is missing` : `${propString} must be ${expected}`,
     );
-    throw new SettingsError(problems.join('\n'));
+    throw new Error(problems.join('\n'));
   }
   return {
     databaseUrl: values.DATABASE_URL,
@@ -52,10 +50,11 @@ export function parseSettings(environment: Record<string, string | undefined>): 
 
 function parseTrustProxy(value: string): boolean | string[] {
   if (value === 'true' || value === 'false') return value === 'true';
-  if (/^\d+$/.test(value)) {
-    throw new SettingsError('TRUST_PROXY must be true, false or a list of proxy addresses, not a hop count');
+  const ranges = splitList(value);
+  if (!ranges.every((range) => isIP(range.split('/')[0]))) {
+    throw new Error('TRUST_PROXY must be true, false or a list of IP addresses and CIDR ranges');
   }
-  return splitList(value);
+  return ranges;
 }
 
 function splitList(list: string): string[] {

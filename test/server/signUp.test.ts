@@ -46,6 +46,13 @@ describe('sign-up', () => {
     expect((await api.postJson('/auth/login', { email, password })).status).toBe(200);
   });
 
+  test('the email of a deleted account can be registered again at once', async () => {
+    const session = await server.createAccount();
+    await api.call('DELETE', '/account', session);
+
+    expect((await server.createAccount(session.email)).userId).not.toBe(session.userId);
+  });
+
   test('verification stores the password that it carries, not that of the sign-up', async () => {
     const email = createUniqueEmail();
     await api.postJson('/auth/signup', { email, password: 'chosen by someone else' });

@@ -75,6 +75,8 @@ export class AccountService {
     const { userId } = matchedCode;
     const passwordHash = await hashPassword(password);
     await rateLimiter.reset('failedLoginsPerEmail', email);
+    // No code is outstanding after this, so a request within the interval must not be dropped.
+    await rateLimiter.reset('codeInterval', getCodeSubject(purpose, email));
 
     return database.transaction().execute(async (transaction) => {
       await transaction
@@ -126,7 +128,7 @@ export class AccountService {
    */
   private async reserveEmail(purpose: CodePurpose, email: string): Promise<boolean> {
     const { rateLimiter } = this.dependencies;
-    const subject = `${purpose}:${email}`;
+    const subject = getCodeSubject(purpose, email);
     if (!(await rateLimiter.tryConsume('codeInterval', subject))) return false;
     try {
       await rateLimiter.consume('codesPerDay', subject);
@@ -136,6 +138,10 @@ export class AccountService {
     }
     return true;
   }
+}
+
+function getCodeSubject(purpose: CodePurpose, email: string): string {
+  return `${purpose}:${email}`;
 }
 
 function createInvalidCredentialsError(): ApiError {

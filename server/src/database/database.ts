@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 
@@ -28,11 +30,11 @@ export function connectDatabase(databaseUrl: string): Database {
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
 }
 
-export async function isDatabaseAvailable(database: Database): Promise<boolean> {
-  try {
-    await sql`select 1`.execute(database);
-    return true;
-  } catch {
-    return false;
-  }
+/** A database that keeps its connections open but does not answer counts as unavailable too. */
+export function isDatabaseAvailable(database: Database): Promise<boolean> {
+  const probe = sql`select 1`.execute(database).then(
+    () => true,
+    () => false,
+  );
+  return Promise.race([probe, sleep(CONNECTION_TIMEOUT_MS, false, { ref: false })]);
 }

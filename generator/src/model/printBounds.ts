@@ -1,3 +1,4 @@
+import { moveBounds } from '../content/content';
 import type { DesignParams } from '../design/params';
 import { toGridUnits } from '../geometry/grid';
 import { computeBounds, type Bounds } from '../geometry/region';
@@ -28,13 +29,13 @@ export function computeFootY(foot: Foot, plate: Plate, params: DesignParams): nu
 
 /** Returns bounds, in grid units, that contain every piece of the plan's model with its brim. */
 export function computePrintBounds({ plate, params }: DesignPlan): Bounds {
-  let { minX, minY, maxX, maxY } = computePlateBounds(plate);
+  const bounds = computePlateBounds(plate);
   if (plate.foot) {
     const footBounds = computeBounds([plate.foot.outline]);
-    minX = Math.min(minX, footBounds.minX);
-    maxX = Math.max(maxX, footBounds.maxX);
-    minY = computeFootY(plate.foot, plate, params) + footBounds.minY;
+    bounds.minX = Math.min(bounds.minX, footBounds.minX);
+    bounds.maxX = Math.max(bounds.maxX, footBounds.maxX);
+    bounds.minY = computeFootY(plate.foot, plate, params) + footBounds.minY;
   }
   const growth = getBrimWidth(params) + (params.shape === 'textOutline' ? TEXT_OUTLINE_OVERHANG : 0);
-  return { minX: minX - growth, minY: minY - growth, maxX: maxX + growth, maxY: maxY + growth };
+  return moveBounds(bounds, { x: 0, y: 0 }, growth);
 }

@@ -1,15 +1,6 @@
-import {
-  area,
-  EndType,
-  FillRule,
-  inflatePaths,
-  JoinType,
-  ramerDouglasPeucker,
-  simplifyPath,
-  union,
-} from 'clipper2-ts';
+import { area, EndType, FillRule, inflatePaths, JoinType, ramerDouglasPeucker, union } from 'clipper2-ts';
 import type { DesignParams } from '../design/params';
-import { CURVE_TOLERANCE_MM, toGridUnits } from '../geometry/grid';
+import { toGridUnits } from '../geometry/grid';
 import {
   computeBounds,
   createFootprint,
@@ -110,7 +101,5 @@ export function* traceTextOutline(plate: Plate, content: Footprint[], params: De
   yield;
   const grownOutline = findOuterContour(union([...grownContours, ...bridges], FillRule.NonZero));
   yield;
-  // Intersections leave edges too short to have a reliable direction, which simplifying removes.
-  const smoothOutline = simplifyPath(grownOutline, toGridUnits(CURVE_TOLERANCE_MM) / 2);
-  return findOuterContour(insetSmoothContour(smoothOutline, FILLET_RADIUS));
+  return findOuterContour(insetSmoothContour(grownOutline, FILLET_RADIUS));
 }

@@ -73,7 +73,7 @@ function requeueLostDesign(repository: DesignRepository, id: string): void {
   const design = repository.getDesign(id);
   if (!record || !design || record.pendingOperation) return;
   // It counts as an edit, in case another device uploads a different version first.
-  repository.writeRecord({ ...applyEdit(record, design, design), baseEtag: null });
+  repository.writeRecord({ ...applyEdit(record, design, design), baseEtag: null, notice: record.notice });
 }
 
 function applyDownload(repository: DesignRepository, remote: RemoteDesign): void {

@@ -1,5 +1,5 @@
 import { concatBytes } from '@noble/hashes/utils.js';
-import { buf as computeCrc32 } from 'crc-32';
+import crc32 from 'crc-32';
 
 /** The last chunk of every PNG file. */
 const END_CHUNK_LENGTH = 12;
@@ -23,7 +23,7 @@ export function hasSourceTag(png: Uint8Array, tag: string): boolean {
 function createSourceChunk(tag: string): Uint8Array {
   const typeAndData = new TextEncoder().encode(`tEXtSource\0${tag}`);
   const dataLength = typeAndData.length - CHUNK_TYPE_LENGTH;
-  return concatBytes(encodeUint32(dataLength), typeAndData, encodeUint32(computeCrc32(typeAndData)));
+  return concatBytes(encodeUint32(dataLength), typeAndData, encodeUint32(crc32.buf(typeAndData)));
 }
 
 function encodeUint32(value: number): Uint8Array {

@@ -28,7 +28,7 @@ function splitLine(line: string, delimiter: string): string[] {
   return line.split(delimiter).map((cell) => cell.replace(/"/g, '').trim());
 }
 
-/** Returns whether commas that are all followed by a space still separate columns. */
+/** Returns whether commas that are followed by a space still separate columns. */
 function isTypedTable(rows: string[][]): boolean {
   const hasManyColumns =
     rows.length > 1 && rows.every((row) => row.length > 2 && row.length === rows[0].length);
@@ -45,8 +45,8 @@ function scoreDelimiter(lines: string[], delimiter: string): number {
 
   if (filledRows.slice(0, 2).some(hasKnownHeadings)) return score;
   if (2 * rows.length <= lines.length) return 0;
-  const isProse =
-    delimiter === ',' && splitLines.every((line) => !line.replace(PROSE_COMMA, '').includes(','));
+  const proseLines = splitLines.filter((line) => !line.replace(PROSE_COMMA, '').includes(','));
+  const isProse = delimiter === ',' && 2 * proseLines.length > splitLines.length;
   return isProse && !isTypedTable(rows) ? 0 : score;
 }
 

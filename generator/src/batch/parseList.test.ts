@@ -83,6 +83,7 @@ describe('a list of one column', () => {
     ['one name with a comma', ['Anna', "O'Neil, Sam", 'Ben']],
     ['only names with a comma', ["O'Neil, Sam", 'Lee, Anna']],
     ['a header above names with a comma', ['Name', "O'Neil, Sam", 'Lee, Anna']],
+    ['one comma without its space', ["O'Neil, Sam", 'Lee,Anna', 'Day, Ben']],
     ['a single name with a comma', ["O'Neil, Sam"]],
     ['leading zeros', ['007', '1e3', '2.50']],
     ['quotes inside the text', ['"Big" Jim', '5" nails', 'Anna']],

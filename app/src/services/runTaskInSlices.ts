@@ -1,7 +1,7 @@
 import type { Task } from '@label-designer/generator/task/task';
 
 /** The time after which a task gives the JS thread back: about one frame. */
-const SLICE_DURATION_MS = 12;
+export const SLICE_DURATION_MS = 12;
 
 export class TaskCancelledError extends Error {
   override name = 'TaskCancelledError';

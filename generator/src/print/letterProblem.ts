@@ -62,8 +62,9 @@ function listThickeningFixes(model: Model, strokes: Shortfall, nozzleMm: number)
   const { params } = model;
   const strokeOffsetMm = roundUpToStep('strokeOffsetMm', params.strokeOffsetMm + strokes.widthMm / 2);
   const letterSpacingMm = roundUpToStep('letterSpacingMm', params.letterSpacingMm + strokes.widthMm);
-  // A counter that closes completely leaves no gap to warn about.
-  const isAcceptable = (fixedModel: Model) => countCounters(fixedModel, 0) >= countCounters(model, nozzleMm);
+  // A counter that closes completely leaves no gap to warn about. Only specks may close.
+  const counterCount = countHoles(model, getGapRule(nozzleMm).maxWidth ** 2);
+  const isAcceptable = (fixedModel: Model) => countHoles(fixedModel, 0) >= counterCount;
 
   const fixes: CandidateFix[] = [{ label: 'Thicken the letters', patch: { strokeOffsetMm }, isAcceptable }];
   if (!hasJoinedLetters(params)) {
@@ -119,8 +120,6 @@ function hasJoinedLetters({ fontId }: DesignParams): boolean {
   return findLabelFont(fontId)?.category === 'script';
 }
 
-/** Counts the holes in the letters that are larger than a gap that the nozzle can leave. */
-function countCounters({ letters }: Model, nozzleMm: number): number {
-  const minArea = getGapRule(nozzleMm).maxWidth ** 2;
+function countHoles({ letters }: Model, minArea: number): number {
   return letters.flatMap(({ region }) => region).filter((contour) => -area(contour) > minArea).length;
 }

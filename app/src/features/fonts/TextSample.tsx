@@ -1,6 +1,7 @@
 import { SAMPLE_CAP_HEIGHT } from '@label-designer/generator/text/textSample';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { Text } from '../../ui/Text';
 import { createThemedStyles, RADIUS } from '../../ui/theme';
 import { useTextSample } from './useTextSample';
 
@@ -15,7 +16,10 @@ interface TextSampleProps {
   align?: 'left' | 'center';
 }
 
-/** Draws one line of `text` from the outlines that the label gets, shrunk to fit the parent's width. */
+/**
+ * Draws one line of `text` from the outlines that the label gets, shrunk to fit the parent's width.
+ * Without outlines, it shows the text in the interface's font.
+ */
 export function TextSample({ text, fontId, height, color, align = 'left' }: TextSampleProps) {
   const styles = useStyles();
   const sample = useTextSample(text, fontId);
@@ -23,8 +27,14 @@ export function TextSample({ text, fontId, height, color, align = 'left' }: Text
   if (!sample) {
     const placeholderSize = { width: align === 'left' ? 3 * height : height / 2, height: height / 2 };
     return (
-      <View style={[styles.frame, { height }, align === 'center' && styles.centered]}>
-        {sample === undefined && <View style={[styles.placeholder, placeholderSize]} />}
+      <View aria-hidden style={[styles.frame, { height }, align === 'center' && styles.centered]}>
+        {sample === undefined ? (
+          <View style={[styles.placeholder, placeholderSize]} />
+        ) : (
+          <Text color="secondary" numberOfLines={1}>
+            {text}
+          </Text>
+        )}
       </View>
     );
   }

@@ -1,14 +1,14 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStores } from '../../AppContext';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../ui/theme';
-import { formatCount } from './formatCount';
+import { formatCount } from '../../ui/formatCount';
 
 interface DeleteAccountSheetProps {
   isOpen: boolean;

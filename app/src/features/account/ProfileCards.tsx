@@ -10,7 +10,7 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, RADIUS, SPACING, useTheme } from '../../ui/theme';
 import type { DesignLibrary } from '../designs/DesignLibrary';
-import { formatCount } from './formatCount';
+import { formatCount } from '../../ui/formatCount';
 
 export function GuestCard() {
   const styles = useStyles();

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useStores } from '../../AppContext';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
-import { formatCount } from './formatCount';
+import { formatCount } from '../../ui/formatCount';
 
 interface SignOutSheetProps {
   isOpen: boolean;

@@ -205,7 +205,7 @@ function addNotice(result: SaveResult, notice: string): SaveResult {
   return result.ok ? { ...result, notice } : result;
 }
 
-/** Compares code units: `localeCompare` is many times slower on Hermes. */
+/** ISO timestamps in UTC sort as strings. */
 function compareNewestFirst(first: DesignRecord, second: DesignRecord): number {
   if (first.updatedAt === second.updatedAt) return first.id < second.id ? -1 : 1;
   return first.updatedAt > second.updatedAt ? -1 : 1;

@@ -11,6 +11,7 @@ import {
 } from '../../../../test/support/designActions';
 import { advanceTime, enterText, press } from '../../../../test/support/editorActions';
 import { renderApp } from '../../../../test/support/renderApp';
+import { PIXEL_PNG } from '../../../../test/sync/createTestLibrary';
 import { createNumberedDesigns, putServerDesigns } from '../../../../test/sync/numberedDesigns';
 import { createPendingRecord } from './storage/designRecord';
 import { DesignRepository } from './storage/DesignRepository';
@@ -70,6 +71,8 @@ test('the list opens from the device, newest first, while offline', async () => 
 test('only the first rows of 2,000 are mounted', async () => {
   const { services, session } = await createMakerServices();
   services.networkStatus.setOnline(false);
+  // Keeps the visible rows from rendering their thumbnails, which is slow under Jest.
+  jest.spyOn(services.blobStore, 'readFile').mockResolvedValue(PIXEL_PNG);
   const repository = new DesignRepository(services.keyValueStore, session.userId);
   for (const design of createNumberedDesigns(2000, session.userId))
     repository.writeRecord(createPendingRecord(design));

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { ListGroup } from '../../../ui/ListGroup';
 import { ListRow } from '../../../ui/ListRow';
 import { Notice } from '../../../ui/Notice';
+import { createThemedStyles, RADIUS } from '../../../ui/theme';
 import type { DesignLibrary } from '../DesignLibrary';
 import type { DesignRecord } from '../storage/designRecord';
-import { createThemedStyles, RADIUS } from '../../../ui/theme';
 import { listDesignActions, type RowCommand } from './designActions';
 import { UNREADABLE_TEXTS } from './recordTexts';
 

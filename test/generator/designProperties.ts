@@ -20,7 +20,7 @@ const MIN_MARGIN_MM = 1.97;
  * Applies the fix of the first error until the design builds, asserting that each fix removes its
  * error. Returns `null` at text that is too long for any plate, the only error without a fix.
  */
-export async function buildWithFixes(initialParams: DesignParams): Promise<Model | null> {
+async function buildWithFixes(initialParams: DesignParams): Promise<Model | null> {
   let params = initialParams;
   let result = await buildParams(params);
   for (let fixCount = 0; !result.ok; fixCount++) {

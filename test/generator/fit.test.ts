@@ -87,6 +87,19 @@ describe('word wrap', () => {
     expect(wrapped.params.fontSizeMm).toBeGreaterThan(1.3 * unwrapped.params.fontSizeMm);
   });
 
+  test('auto-fit finds the same line breaks from any font size', async () => {
+    const overrides = {
+      ...PLAIN,
+      text: 'WWW iiiiii WW iiii W iii',
+      letterSpacingMm: 5,
+      wordWrap: true,
+      heightMm: 50,
+    };
+    expect(await getTextBox({ ...overrides, fontSizeMm: 100 })).toEqual(
+      await getTextBox({ ...overrides, fontSizeMm: 15 }),
+    );
+  });
+
   test('leaves a line that fits', async () => {
     expect(await getTextBox({ text: 'A B', wordWrap: true })).toEqual(await getTextBox({ text: 'A B' }));
   });

@@ -17,6 +17,9 @@ const FONT_SIZE_STEPS_PER_MM = 10;
 const MIN_FONT_SIZE_STEP = LIMITS.fontSizeMm.min * FONT_SIZE_STEPS_PER_MM;
 const QR_SIZE_STEPS_PER_MM = 2;
 
+/** Line breaks are chosen at one size, so that a fix tried at any font size has the same ones. */
+const WRAPPING_FONT_SIZE_MM = 10;
+
 /** Returns `code` with the design's letters, wrapped as little as possible at the largest size that fits. */
 function* fitLetters(
   code: Code | null,
@@ -34,7 +37,7 @@ function* fitLetters(
     return hasInk ? composeContent(code, { layout, fontSizeMm }, params) : codeOnly;
   };
   const wrappings = params.wordWrap
-    ? listWrappings(params.text, params, MAX_LINE_COUNT, fonts)
+    ? listWrappings(params.text, { ...params, fontSizeMm: WRAPPING_FONT_SIZE_MM }, MAX_LINE_COUNT, fonts)
     : [params.text];
   for (const text of wrappings) {
     const content = compose(text, params.fontSizeMm);

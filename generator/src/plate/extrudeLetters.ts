@@ -4,7 +4,7 @@ import type { Footprint } from '../geometry/region';
 import { createPrism, type Extrusion } from '../mesh/extrusion';
 
 /** The thickness of the text part at the floor of an engraving. */
-export const ENGRAVING_FLOOR_MM = 0.4;
+const ENGRAVING_FLOOR_MM = 0.4;
 
 /** Returns `letters`, which must not touch each other, as raised, engraved or inlaid text. */
 export function extrudeLetters(letters: Footprint[], params: DesignParams): Extrusion[] {

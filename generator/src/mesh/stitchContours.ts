@@ -3,13 +3,27 @@ import type { Contour, Point } from '../geometry/region';
 const lastResultByLower = new WeakMap<Contour, { upper: Contour; triangles: number[] }>();
 
 /**
- * Returns the triangles of a sloped wall between two similar contours of the same orientation, as
- * indices into `lower` followed by `upper`. It walks along both and takes the shorter diagonal.
+ * Returns the triangles of the wall between two similar contours of the same orientation, as indices
+ * into `lower` followed by `upper`.
  */
 export function stitchContours(lower: Contour, upper: Contour): number[] {
   const lastResult = lastResultByLower.get(lower);
   if (lastResult?.upper === upper) return lastResult.triangles;
+  const triangles = lower === upper ? stitchQuads(lower.length) : stitchByShorterDiagonal(lower, upper);
+  lastResultByLower.set(lower, { upper, triangles });
+  return triangles;
+}
 
+function stitchQuads(vertexCount: number): number[] {
+  const triangles: number[] = [];
+  for (let start = vertexCount - 1, end = 0; end < vertexCount; start = end++) {
+    triangles.push(start, end, vertexCount + start, end, vertexCount + end, vertexCount + start);
+  }
+  return triangles;
+}
+
+/** Walks along both contours, and each time advances the one that gives the shorter diagonal. */
+function stitchByShorterDiagonal(lower: Contour, upper: Contour): number[] {
   const triangles: number[] = [];
   const upperStart = findNearestIndex(upper, lower[0]);
   let lowerStep = 0;
@@ -32,7 +46,6 @@ export function stitchContours(lower: Contour, upper: Contour): number[] {
       upperStep++;
     }
   }
-  lastResultByLower.set(lower, { upper, triangles });
   return triangles;
 }
 

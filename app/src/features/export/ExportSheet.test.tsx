@@ -76,7 +76,7 @@ describe('a design that is not saved', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Export' }));
     await advanceTime();
 
-    expect(screen.getByRole('alert', { name: /exported yet.*Text too long/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('alert', { name: /exported yet/ })).toHaveTextContent(/Text too long/);
     expect(screen.getByRole('button', { name: 'Save to device / Share' })).toBeDisabled();
   });
 

@@ -85,7 +85,8 @@ export const ExportSheet = observer(function ExportSheet({ isOpen, onClose, subj
 });
 
 function describeLabel({ name, preview: { model }, printCheck }: EditorDocument) {
-  const subtitle = model ? `${name} · ${formatBoxSize(model.labelBox)}` : name;
+  const unbreakableSize = model && formatBoxSize(model.labelBox).replace(/ /g, '\u00a0');
+  const subtitle = unbreakableSize ? `${name} · ${unbreakableSize}` : name;
   return { subtitle, model, warnings: printCheck.warnings ?? [] };
 }
 

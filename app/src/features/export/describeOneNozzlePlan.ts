@@ -9,7 +9,7 @@ export function describeOneNozzlePlan(plan: OneNozzlePlan, model: Model): string
       return ['This design prints in one colour, with no filament change.'];
     case 'inlay':
       return [
-        'One nozzle cannot colour a flush inlay, so its text would not show. Make the text raised or engraved.',
+        'One nozzle cannot colour a flush inlay, so its text would not show. Turn the inlay off to engrave it instead.',
       ];
     case 'filamentChange':
       return [describeChange(plan, model), ...listSideEffects(plan, model)];

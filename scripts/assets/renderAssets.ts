@@ -1,4 +1,4 @@
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import type { DesignParams } from '@label-designer/generator/design/params';
 import { getTemplate, TEMPLATES } from '@label-designer/generator/design/templates';
 import { buildModel } from '@label-designer/generator/model/buildModel';
@@ -51,8 +51,6 @@ async function writePng(image: Sharp, url: URL): Promise<void> {
 }
 
 async function writeTemplateThumbnails(): Promise<void> {
-  await rm(TEMPLATES_URL, { recursive: true, force: true });
-  await mkdir(TEMPLATES_URL, { recursive: true });
   for (const { id, defaults } of TEMPLATES) {
     await writePng(await renderDesign(defaults, THUMBNAIL_SIZE), new URL(`${id}.png`, TEMPLATES_URL));
   }

@@ -51,16 +51,17 @@ export function NumberSlider({ step, tone = 'accent', ...fieldProps }: NumberSli
         style={[styles.track, disabled && styles.disabled]}
       >
         <View aria-hidden>
+          {/* The slider runs from 0, because it takes a value of 0 for its minimum. */}
           <Slider
             testID={`${label} slider`}
-            value={clampToRange(value)}
-            minimumValue={min}
-            maximumValue={max}
+            value={clampToRange(value) - min}
+            minimumValue={0}
+            maximumValue={roundDecimal(max - min)}
             step={step}
             disabled={disabled}
             tapToSeek
             onSlidingStart={() => Keyboard.dismiss()}
-            onValueChange={(number) => onChange(clampToRange(number))}
+            onValueChange={(offset) => onChange(clampToRange(min + offset))}
             onSlidingComplete={() => onChangeEnd?.()}
             minimumTrackTintColor={tones[tone].label}
             maximumTrackTintColor={colors.divider}

@@ -1,7 +1,15 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Keyboard,
+  Platform,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -31,6 +39,12 @@ const ANIMATION = { duration: SHEET_ANIMATION_DURATION_MS, easing: Easing.out(Ea
 const SCRIM_OPACITY = 0.5;
 /** The distance that a finger moves before the sheet decides whether it is being dragged. */
 const DRAG_THRESHOLD: [number, number] = [-12, 12];
+
+/**
+ * A browser scrolls a box with hidden overflow to reach a focused control, which would displace a
+ * sliding sheet. So the sheet is `detached`, which turns its own clipping off, and is clipped here.
+ */
+const CLIP_STYLE = { overflow: Platform.OS === 'web' ? 'clip' : 'hidden' } as ViewStyle;
 
 /** Starts a browser's Tab order at the sheet. A field with `autoFocus` mounts later and takes over. */
 function takeKeyboardFocus(view: View | null): void {
@@ -77,7 +91,7 @@ export function SheetPanel({
       aria-hidden={!isOpen}
       onAccessibilityEscape={requestClose}
       {...browserProps}
-      style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }]}
+      style={[StyleSheet.absoluteFill, CLIP_STYLE, { pointerEvents: isOpen ? 'auto' : 'none' }]}
     >
       <View ref={takeKeyboardFocus} tabIndex={-1} />
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
@@ -98,6 +112,7 @@ export function SheetPanel({
         backgroundComponent={null}
         handleComponent={null}
         enablePanDownToClose={isDismissible}
+        detached
         enableOverDrag={false}
         activeOffsetY={DRAG_THRESHOLD}
         failOffsetX={DRAG_THRESHOLD}

@@ -6,9 +6,15 @@ export const appScenarios: Scenario[] = [
   {
     name: 'app-unexpected-error',
     async run(page) {
-      // The Gallery calls this while it renders the results of a search.
-      await page.evaluate('String.prototype.normalize = undefined');
-      await page.getByRole('searchbox').fill('key');
+      // The Gallery lowers the case of the query while it renders, which this makes throw.
+      await page.evaluate(`{
+        const { toLowerCase } = String.prototype;
+        String.prototype.toLowerCase = function () {
+          if (String(this) === 'Crash') throw new Error('Injected error');
+          return toLowerCase.call(this);
+        };
+      }`);
+      await page.getByRole('searchbox').fill('Crash');
       await page.getByText('Something went wrong').waitFor();
     },
   },

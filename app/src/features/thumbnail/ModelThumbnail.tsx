@@ -1,10 +1,7 @@
 import type { Model } from '@label-designer/generator/model/model';
-import type { ImageSource } from 'expo-image';
-import { useEffect, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { runTaskInSlices } from '../../services/runTaskInSlices';
 import { Thumbnail } from './Thumbnail';
-import { toPngSource } from './toPngSource';
+import { useModelThumbnail } from './useModelThumbnail';
 
 interface ModelThumbnailProps {
   model: Model;
@@ -13,27 +10,9 @@ interface ModelThumbnailProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const ILLUSTRATION_SIZE = { width: 480, height: 384 };
-
 /** Renders `model` in the background and then shows it. */
 export function ModelThumbnail({ model, hasBackground = true, style }: ModelThumbnailProps) {
-  const [source, setSource] = useState<ImageSource | null>(null);
-
-  useEffect(() => {
-    const controller = new AbortController();
-    const { signal } = controller;
-    import('./renderThumbnail')
-      .then(({ renderPng, renderThumbnail }) =>
-        hasBackground ? renderThumbnail(model) : renderPng(model, ILLUSTRATION_SIZE),
-      )
-      .then((task) => runTaskInSlices(task, { signal }))
-      .then((pngBytes) => setSource(toPngSource(pngBytes)))
-      .catch((error: unknown) => {
-        if (!signal.aborted) console.warn('renderThumbnail failed', error);
-      });
-    return () => controller.abort();
-  }, [model, hasBackground]);
-
+  const source = useModelThumbnail(model, hasBackground);
   return (
     <Thumbnail
       source={source}

@@ -15,13 +15,10 @@ export function setCell(list: BatchList, rowIndex: number, columnIndex: number, 
   return { ...list, rows };
 }
 
-export function insertRow(
-  list: BatchList,
-  rowIndex: number,
-  cells = list.columnRoles.map(() => ''),
-): BatchList {
+export function insertRow(list: BatchList, rowIndex: number, cells: string[] = []): BatchList {
+  const row = list.columnRoles.map((_, columnIndex) => cells[columnIndex] ?? '');
   const rows = [...list.rows];
-  rows.splice(toTableIndex(list, rowIndex), 0, cells);
+  rows.splice(toTableIndex(list, rowIndex), 0, row);
   return { ...list, rows };
 }
 

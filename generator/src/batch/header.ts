@@ -18,10 +18,11 @@ const AMBIGUOUS_HEADING =
   /^(?:class|group|team|room|table|role|department|company|student|pupil|teacher|guest|plant|herb|species|latin|variety|item|product|description|notes?|phone|e ?mail|address|city|date|price|colou?r|size|type|category|location|number|code|klasse|classe)$/;
 
 const NUMBER = /^\d+(?:[.,]\d+)?$/;
-const LINK = /^(?:https?:\/\/|www\.|WIFI:|[a-z\d-]+(?:\.[a-z\d-]+)*\.[a-z]{2,}\/)/i;
+const LINK_START = /^(?:[a-z]+:\/\/|www\.|WIFI:|[a-z\d.-]+\.[a-z]{2,}[/?])/i;
+const BARE_DOMAIN = /^[a-z\d.-]+\.(?:com|org|net|io|app|uk|de|fr|eu)$/i;
 
 export function isLink(cell: string): boolean {
-  return LINK.test(cell);
+  return LINK_START.test(cell) || BARE_DOMAIN.test(cell);
 }
 
 export function isNumberOrLink(cell: string): boolean {

@@ -27,9 +27,12 @@ describe('createBatchList', () => {
     expect(createList(text).columnRoles).toEqual(expectedRoles);
   });
 
-  test('maps a column of links to the code of a QR design', () => {
-    expect(createList('example.com/a,Menu', QR_DESIGN).columnRoles).toEqual(['qrPayload', 'line1']);
-  });
+  test.each(['example.com/a', 'example.com', 'https://a.test'])(
+    'maps the link %s to the code of a QR design',
+    (link) => {
+      expect(createList(`${link},Menu`, QR_DESIGN).columnRoles).toEqual(['qrPayload', 'line1']);
+    },
+  );
 });
 
 describe('readLabelRows', () => {

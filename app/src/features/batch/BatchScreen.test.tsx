@@ -9,9 +9,9 @@ import { renderApp } from '../../../../test/support/renderApp';
 const BUILD_WAIT = { timeout: 60_000 };
 const LONG_NAME = 'W'.repeat(40);
 
-async function openBatch(services?) {
+async function openBatch(services?, templateName = /^Name plate/) {
   const app = await renderApp({ services });
-  await press('button', /^Name plate/);
+  await press('button', templateName);
   await press('button', /^Make many/);
   return app;
 }
@@ -47,6 +47,14 @@ describe('the source of a list', () => {
     await enterText('To', '3');
     await press('button', 'Continue');
     expect(readFirstLines()).toEqual(['Table 1', 'Table 2', 'Table 3']);
+  });
+
+  test('a numbered range on a QR design gives each label its own code', async () => {
+    await openBatch(undefined, /^QR code stand/);
+    await press('radio', 'Numbered');
+    await enterText('Link before the number', 'table-');
+    await press('button', 'Continue');
+    expect(screen.getByLabelText('Row 2, QR code')).toHaveDisplayValue('table-2');
   });
 
   test('a file from Excel gives its rows and quantities', async () => {
@@ -90,6 +98,15 @@ describe('the rows', () => {
     await enterText('Row 2, Line 1', 'Wren');
     expect(await screen.findByRole('button', { name: 'Arrange 2 labels' }, BUILD_WAIT)).toBeEnabled();
     expect(readFirstLines()).toEqual(['Wren']);
+  });
+
+  test('every row stays in view during an edit after a fix has emptied the error filter', async () => {
+    await enterList('Ada\nMaximiliane Alexandra Featherstonehaugh');
+    await press('radio', '1 to fix');
+    await press('button', 'Wrap the text to fit');
+    await screen.findByRole('button', { name: 'Arrange 2 labels' }, BUILD_WAIT);
+    await enterText('Row 1, Line 1', 'Bo');
+    expect(readFirstLines()).toHaveLength(2);
   });
 
   test('a duplicate is pointed out and still counted', async () => {

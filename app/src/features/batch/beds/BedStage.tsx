@@ -13,7 +13,7 @@ import { Text } from '../../../ui/Text';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { Viewport } from '../../viewport/Viewport';
-import { formatCount } from '../formatCount';
+import { formatCount } from '../../../ui/formatCount';
 import type { BedsStore } from './BedsStore';
 
 interface BedStageProps {

@@ -18,7 +18,7 @@ import { useRequireSignIn } from '../../auth/useRequireSignIn';
 import type { EditorDocument } from '../../editor/EditorDocument';
 import { ExportSheet } from '../../export/ExportSheet';
 import { formatWeight } from '../../export/formatQuantities';
-import { formatCount } from '../formatCount';
+import { formatCount } from '../../../ui/formatCount';
 import type { BedsStore, PlannedBatch } from './BedsStore';
 import { computeBatchTotals, createBatchSource } from './createBatchSource';
 

@@ -12,7 +12,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme';
 import { useToast } from '../../../ui/Toast';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import type { EditorDocument } from '../../editor/EditorDocument';
-import { formatCount } from '../formatCount';
+import { formatCount } from '../../../ui/formatCount';
 import type { ListStore } from './ListStore';
 import { SummaryCard } from './SummaryCard';
 
@@ -57,7 +57,7 @@ export const ListHeader = observer(function ListHeader({ document, list, store }
           }}
         />
       )}
-      <RowFilters store={store} />
+      <RowFilters store={store} hasHeader={list.hasHeader} />
       {store.filter === 'duplicates' && duplicateIndices.length > 0 && (
         <Notice
           kind="warning"
@@ -70,7 +70,13 @@ export const ListHeader = observer(function ListHeader({ document, list, store }
   );
 });
 
-const RowFilters = observer(function RowFilters({ store }: { store: ListStore }) {
+const RowFilters = observer(function RowFilters({
+  store,
+  hasHeader,
+}: {
+  store: ListStore;
+  hasHeader: boolean;
+}) {
   const errorCount = store.errorRows.length;
   const duplicateCount = store.duplicateRows.length;
   useAnnouncement(errorCount > 0 ? `${formatCount(errorCount, 'row')} to fix` : undefined);
@@ -90,7 +96,7 @@ const RowFilters = observer(function RowFilters({ store }: { store: ListStore })
     return (
       <View style={styles.filters}>
         <Text variant="captionStrong" color="secondary" style={styles.caption}>
-          {`${formatCount(store.rows.length, 'row')} · tap one to edit it`}
+          {`${formatCount(store.rows.length, 'row')}${hasHeader ? ' below a header' : ''} · tap one to edit it`}
         </Text>
       </View>
     );

@@ -11,7 +11,7 @@ import { goBack } from '../../../ui/goBack';
 import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';
 import type { EditorDocument } from '../../editor/EditorDocument';
-import { formatCount } from '../formatCount';
+import { formatCount } from '../../../ui/formatCount';
 import { useDisposable } from '../useDisposable';
 import { ListStore } from './ListStore';
 import { RowList } from './RowList';

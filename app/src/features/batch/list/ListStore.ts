@@ -118,6 +118,8 @@ export class ListStore {
   }
 
   setActiveRow(rowIndex: number | null): void {
+    // A filter that has run out of rows must not return with the edit.
+    this.requestedFilter = this.filter;
     this.activeRowIndex = rowIndex;
   }
 

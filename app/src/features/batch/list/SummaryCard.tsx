@@ -17,7 +17,7 @@ import { createGeneratorClient } from '../../editor/GeneratorClient';
 import { PreviewStore } from '../../editor/PreviewStore';
 import { ModelThumbnail } from '../../thumbnail/ModelThumbnail';
 import { formatLength } from '../../viewport/formatSize';
-import { formatCount } from '../formatCount';
+import { formatCount } from '../../../ui/formatCount';
 import { useDisposable } from '../useDisposable';
 import { describeColumns } from './columnLabels';
 import { ColumnsSheet } from './ColumnsSheet';

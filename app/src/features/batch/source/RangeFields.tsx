@@ -5,7 +5,7 @@ import { FieldError } from '../../../ui/FieldError';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { SPACING } from '../../../ui/theme';
-import { formatCount } from '../formatCount';
+import { formatCount } from '../../../ui/formatCount';
 import type { SourceForm } from './SourceForm';
 
 const BOUND_FIELDS = [

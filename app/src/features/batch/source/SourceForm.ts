@@ -1,5 +1,6 @@
 import { createBatchList } from '@label-designer/generator/batch/createBatchList';
 import { assertListSize } from '@label-designer/generator/batch/decodeList';
+import { setColumnRole } from '@label-designer/generator/batch/editBatchList';
 import { ListError } from '@label-designer/generator/batch/ListError';
 import {
   expandRange,
@@ -56,7 +57,9 @@ export class SourceForm {
   submit(): void {
     const result = this.kind === 'list' ? catchListError(() => parseTypedList(this.text)) : this.rangeResult;
     if (result instanceof ListError) return this.setTextError(result.message);
-    this.applyTable(result);
+    const list = createBatchList(result, this.document.params);
+    // The second column of a range is its link, whatever that looks like.
+    this.document.setBatchList(this.kind === 'range' ? setColumnRole(list, 1, 'qrPayload') : list);
     if (this.kind === 'list') this.text = '';
   }
 
@@ -67,14 +70,11 @@ export class SourceForm {
       const file = await filePicker.pickFile();
       if (!file) return;
       assertListSize(file.sizeBytes);
-      this.applyTable(parseListFile(await file.readBytes()));
+      const table = parseListFile(await file.readBytes());
+      this.document.setBatchList(createBatchList(table, this.document.params));
     } catch (error) {
       this.setFileError(error instanceof ListError ? error.message : UNREADABLE_FILE_MESSAGE);
     }
-  }
-
-  private applyTable(table: ListTable): void {
-    this.document.setBatchList(createBatchList(table, this.document.params));
   }
 
   private setTextError(message: string): void {

@@ -1,4 +1,5 @@
 import { countTriangles, type Mesh } from '../mesh/mesh';
+import { computeTriangleNormal } from '../mesh/triangleNormal';
 import type { Task } from '../task/task';
 import { MM_PER_UNIT, type ExportUnit } from './options';
 
@@ -22,48 +23,33 @@ export function* writeStl(solids: Mesh[], unit: ExportUnit): Task<Uint8Array> {
   bytes.set(Array.from(`Binary STL, unit: ${unit}`, (character) => character.charCodeAt(0)));
   view.setUint32(HEADER_BYTES, triangleCount, true);
 
+  const mmPerUnit = MM_PER_UNIT[unit];
+  const normal = new Float64Array(3);
   let writtenCount = 0;
   for (const solid of solids) {
     const solidTriangleCount = countTriangles(solid);
     for (let triangle = 0; triangle < solidTriangleCount; triangle++) {
-      writeTriangle(view, computeStlSize(writtenCount), solid, triangle, MM_PER_UNIT[unit]);
+      const offset = computeStlSize(writtenCount);
+      computeTriangleNormal(solid, triangle, normal);
+      writeVector(view, offset, normal, 0, 1);
+      for (let corner = 0; corner < 3; corner++) {
+        const vertex = solid.indices[3 * triangle + corner];
+        writeVector(view, offset + VECTOR_BYTES * (corner + 1), solid.positions, 3 * vertex, mmPerUnit);
+      }
       if (++writtenCount % TRIANGLES_PER_STEP === 0) yield writtenCount / triangleCount;
     }
   }
   return bytes;
 }
 
-function writeTriangle(
+function writeVector(
   view: DataView,
   offset: number,
-  mesh: Mesh,
-  triangle: number,
-  mmPerUnit: number,
+  values: ArrayLike<number>,
+  start: number,
+  divisor: number,
 ): void {
-  const { positions, indices } = mesh;
-  const a = 3 * indices[3 * triangle];
-  const b = 3 * indices[3 * triangle + 1];
-  const c = 3 * indices[3 * triangle + 2];
-
-  const abX = positions[b] - positions[a];
-  const abY = positions[b + 1] - positions[a + 1];
-  const abZ = positions[b + 2] - positions[a + 2];
-  const acX = positions[c] - positions[a];
-  const acY = positions[c + 1] - positions[a + 1];
-  const acZ = positions[c + 2] - positions[a + 2];
-  const normalX = abY * acZ - abZ * acY;
-  const normalY = abZ * acX - abX * acZ;
-  const normalZ = abX * acY - abY * acX;
-  const normalLength = Math.sqrt(normalX * normalX + normalY * normalY + normalZ * normalZ);
-
-  writeVector(view, offset, normalX, normalY, normalZ, normalLength);
-  writeVector(view, offset + VECTOR_BYTES, positions[a], positions[a + 1], positions[a + 2], mmPerUnit);
-  writeVector(view, offset + 2 * VECTOR_BYTES, positions[b], positions[b + 1], positions[b + 2], mmPerUnit);
-  writeVector(view, offset + 3 * VECTOR_BYTES, positions[c], positions[c + 1], positions[c + 2], mmPerUnit);
-}
-
-function writeVector(view: DataView, offset: number, x: number, y: number, z: number, divisor: number): void {
-  view.setFloat32(offset, x / divisor, true);
-  view.setFloat32(offset + 4, y / divisor, true);
-  view.setFloat32(offset + 8, z / divisor, true);
+  view.setFloat32(offset, values[start] / divisor, true);
+  view.setFloat32(offset + 4, values[start + 1] / divisor, true);
+  view.setFloat32(offset + 8, values[start + 2] / divisor, true);
 }

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { FONT_FILES, type FontFileId } from '@label-designer/generator/text/fontCatalog';
-import { openSync } from 'fontkit';
+import { create } from 'fontkit';
 import { resolveFontPath } from './createNodeFontLibrary';
 
 interface LicenceKind {
@@ -25,7 +25,7 @@ const LICENCE_KINDS: LicenceKind[] = [
 ];
 
 function readEmbeddedCopyright(fileId: FontFileId): string {
-  const font = openSync(resolveFontPath(fileId));
+  const font = create(readFileSync(resolveFontPath(fileId)));
   if (font.type !== 'TTF' || !font.copyright) throw new Error(`The font "${fileId}" names no copyright`);
   return font.copyright;
 }

@@ -61,6 +61,20 @@ describe('an export of a saved design', () => {
     expect(phone.library.exports.listJobs(designId)).toHaveLength(2);
   });
 
+  it('survives a deletion that is made during its upload and then yields to an edit', async () => {
+    const { phone, tablet, fileStore, designId } = await createSyncedDevices();
+    await queueExport(phone, designId);
+    const putFile = fileStore.putFile.bind(fileStore);
+    vi.spyOn(fileStore, 'putFile').mockImplementationOnce(async (...parameters) => {
+      phone.library.deleteDesign(designId);
+      saveText(tablet.library, designId, 'Edited');
+      await syncOnce(tablet);
+      return putFile(...parameters);
+    });
+    await syncOnce(phone);
+    expect(phone.library.exports.listJobs(designId)).toMatchObject([{ status: 'done' }]);
+  });
+
   it('fails with the cause if the account is full', async () => {
     const { phone, fileStore, designId } = await createSyncedDevices();
     const jobId = await queueExport(phone, designId);

@@ -13,7 +13,7 @@ export const DeletionNotice = observer(function DeletionNotice({ onFinish }: { o
       <Notice
         kind="error"
         title="Deletion didn’t finish"
-        message="Your account still exists, and your designs don’t sync until you finish deleting it or keep it."
+        message="Your designs don’t sync until you finish deleting your account or choose to keep it."
         action={{ label: 'Finish or keep', onPress: onFinish }}
       />
     );

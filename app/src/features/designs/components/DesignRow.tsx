@@ -1,11 +1,9 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { observer } from 'mobx-react-lite';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Badge } from '../../../ui/Badge';
-import { Button } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
@@ -17,6 +15,7 @@ import type { DesignRecord } from '../storage/designRecord';
 import { listDesignActions, type RowCommand } from './designActions';
 import { RecordPicture } from './RecordPicture';
 import { SYNC_STATUSES, UNREADABLE_TEXTS } from './recordTexts';
+import { RetryButton } from './RetryButton';
 import { ROW_GAP } from './rowLayout';
 import { SwipeActions } from './SwipeActions';
 
@@ -98,15 +97,7 @@ export const DesignRow = observer(function DesignRow({
         </View>
       </Touchable>
       {syncState === 'failed' && (
-        <Button
-          label="Retry"
-          aria-label={`Retry syncing ${record.name}`}
-          icon={RotateCw}
-          variant="outline"
-          size="small"
-          tone="red"
-          onPress={() => void library.sync.requestSync()}
-        />
+        <RetryButton designName={record.name} onPress={() => void library.sync.requestSync()} />
       )}
       <IconButton
         icon={EllipsisVertical}

@@ -4,23 +4,26 @@ import { replaceBody } from '../storage/designRecord';
 import type { ExportQueue, QueuedExport } from '../storage/ExportQueue';
 import type { SyncContext } from './SyncContext';
 
-/** Uploads the file, then lists it in its design, then dequeues it. Each step can be repeated. */
+/**
+ * Uploads the file, then lists it in its design, then dequeues it. Each step can be repeated.
+ * A design whose deletion is pending lists it too: the deletion either removes the file or is undone.
+ */
 export async function uploadExport(
   { repository, files }: SyncContext,
   exportQueue: ExportQueue,
   { designId, file }: QueuedExport,
 ): Promise<void> {
   const key = getExportKey(files.userId, file.id, file.extension);
-  const data = repository.getDesign(designId) ? await exportQueue.readData(file.id) : null;
+  const data = repository.getRecord(designId) ? await exportQueue.readData(file.id) : null;
   if (data) await files.putFile(key, data);
 
   const record = repository.getRecord(designId);
-  const design = repository.getDesign(designId);
-  if (data && record && design) {
-    repository.writeRecord(replaceBody(record, addExports(design, [file])));
-  } else if (!design) {
-    // This or an earlier attempt may have uploaded the file before its design was deleted.
+  const parseResult = record && repository.parseBody(record);
+  if (!record || !parseResult?.ok) {
+    // No design can list the file, which this or an earlier attempt may have uploaded.
     await files.deleteFile(key);
+  } else if (data) {
+    repository.writeRecord(replaceBody(record, addExports(parseResult.design, [file])));
   }
   await exportQueue.removeExport(file.id);
 }

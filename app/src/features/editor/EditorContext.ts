@@ -32,6 +32,6 @@ export function useParam<Field extends DesignField>(field: Field): DesignParams[
   return useDocumentValue(({ params }) => params[field]);
 }
 
-export function useFieldErrors(fields: readonly DesignField[]): DesignIssue[] {
-  return useDocumentValue(({ preview }) => preview.errors.filter(({ field }) => fields.includes(field)));
+export function useFieldErrors(field: DesignField): DesignIssue[] {
+  return useDocumentValue(({ preview }) => preview.errors.filter((error) => error.field === field));
 }

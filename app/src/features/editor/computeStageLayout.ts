@@ -1,6 +1,5 @@
 /** The part of the visible space under the header that the model gets. */
-const MODEL_SHARE = 0.38;
-const MODEL_SHARE_OVER_KEYBOARD = 0.36;
+const MODEL_SHARE = 0.35;
 const MODEL_SHARE_OVER_EXPANDED_PANEL = 0.2;
 
 interface StageConditions {
@@ -24,8 +23,7 @@ export function computeStageLayout(conditions: StageConditions): StageLayout {
     Math.round(headerBottom + (windowHeight - coveredHeight - headerBottom) * share);
 
   const fullHeight = computeHeight(MODEL_SHARE);
-  if (keyboardHeight > 0)
-    return { fullHeight, visibleHeight: computeHeight(MODEL_SHARE_OVER_KEYBOARD, keyboardHeight) };
+  if (keyboardHeight > 0) return { fullHeight, visibleHeight: computeHeight(MODEL_SHARE, keyboardHeight) };
   return {
     fullHeight,
     visibleHeight: isPanelExpanded ? computeHeight(MODEL_SHARE_OVER_EXPANDED_PANEL) : fullHeight,

@@ -2,9 +2,10 @@ import type { DesignField } from '@label-designer/generator/design/params';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useContext, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
-import { createThemedStyles, MIN_TOUCH_SIZE, SPACING, useTheme } from '../../../ui/theme';
+import { MIN_TOUCH_SIZE, SPACING, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { FieldErrors } from './FieldErrors';
 import { SectionTone } from './SectionTone';
@@ -17,32 +18,30 @@ interface DisclosureProps {
 }
 
 export function Disclosure({ label, fields = [], children }: DisclosureProps) {
-  const styles = useStyles();
   const tone = useContext(SectionTone);
   const { tones } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.button}>
-        <Text variant="label" color={tone}>
+        <Text variant="captionStrong" color={tone} style={styles.label}>
           {label}
         </Text>
-        <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} color={tones[tone].label} />
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={16} color={tones[tone].label} />
       </Touchable>
-      {isExpanded ? children : <FieldErrors fields={fields} />}
+      {isExpanded ? children : fields.map((field) => <FieldErrors key={field} field={field} />)}
     </>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   button: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    marginBottom: -10,
-    paddingRight: SPACING.xs,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
+    gap: SPACING.xs,
+    // The touch area extends into the space around it.
+    marginVertical: -SPACING.sm,
   },
-}));
+  label: { flexShrink: 1 },
+});

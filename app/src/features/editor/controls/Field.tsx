@@ -16,7 +16,7 @@ export const Field = observer(function Field({ field, children }: FieldProps) {
   return (
     <>
       {isApplicable && children}
-      <FieldErrors fields={[field]} />
+      <FieldErrors field={field} />
     </>
   );
 });

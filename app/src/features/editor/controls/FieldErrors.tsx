@@ -4,9 +4,9 @@ import { Notice } from '../../../ui/Notice';
 import { useDocumentValue, useEditor, useFieldErrors } from '../EditorContext';
 import { createFixAction } from './createFixAction';
 
-export const FieldErrors = observer(function FieldErrors({ fields }: { fields: readonly DesignField[] }) {
+export const FieldErrors = observer(function FieldErrors({ field }: { field: DesignField }) {
   const { document } = useEditor();
-  const errors = useFieldErrors(fields);
+  const errors = useFieldErrors(field);
   const showsStaleModel = useDocumentValue(({ preview }) => errors.length > 0 && preview.model !== null);
   return errors.map((error, index) => (
     <Notice

@@ -42,7 +42,7 @@ export const SliderField = observer(function SliderField(props: SliderFieldProps
   const { field, label, unit = MILLIMETERS, hint, builtValue } = props;
   const { document } = useEditor();
   const tone = useContext(SectionTone);
-  const hasError = useFieldErrors([field]).length > 0;
+  const hasError = useFieldErrors(field).length > 0;
   const value = useParam(field);
   const limit = useDocumentValue(({ params }) => getLimit(field, params));
   return (

@@ -29,7 +29,7 @@ export const ActionBar = observer(function ActionBar({ isKeyboardVisible }: { is
     <View
       style={[
         styles.bar,
-        isKeyboardVisible ? styles.slim : { paddingBottom: Math.max(insets.bottom, SPACING.md) },
+        isKeyboardVisible ? styles.slim : { paddingBottom: Math.max(insets.bottom, SPACING.sm) },
       ]}
     >
       <SaveButton size={size} style={styles.save} />
@@ -60,7 +60,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
+    paddingTop: SPACING.sm,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
     backgroundColor: colors.surface,

@@ -8,17 +8,17 @@ const SAVED_LABELS: Record<SyncState, string> = {
 };
 
 interface SaveStatus {
-  /** `null` if the document has no saved design. */
+  hasSavedDesign: boolean;
+  /** `null` if it is unknown, as after the session has expired. */
   syncState: SyncState | null;
   hasUnsavedChanges: boolean;
   hasDraftWriteFailed: boolean;
 }
 
-export function describeSaveStatus({
-  syncState,
-  hasUnsavedChanges,
-  hasDraftWriteFailed,
-}: SaveStatus): string {
-  if (!hasUnsavedChanges) return syncState ? SAVED_LABELS[syncState] : 'Not saved yet';
-  return syncState || hasDraftWriteFailed ? 'Unsaved changes' : 'Draft kept on this device';
+export function describeSaveStatus(status: SaveStatus): string {
+  const { hasSavedDesign, syncState, hasUnsavedChanges, hasDraftWriteFailed } = status;
+  if (hasUnsavedChanges)
+    return hasSavedDesign || hasDraftWriteFailed ? 'Unsaved changes' : 'Draft kept on this device';
+  if (!hasSavedDesign) return 'Not saved yet';
+  return syncState ? SAVED_LABELS[syncState] : 'Saved';
 }

@@ -7,7 +7,7 @@ import { Keyboard, View } from 'react-native';
 import Animated, { FadeIn, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
-import { createThemedStyles, RADIUS, SPACING, type Tone, useTheme } from '../../../ui/theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, type Tone, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { SectionTone } from '../controls/SectionTone';
 import { useDocumentValue, useEditor } from '../EditorContext';
@@ -84,7 +84,7 @@ export const Section = observer(function Section(props: SectionProps) {
 const useStyles = createThemedStyles(({ colors }) => ({
   section: { borderRadius: RADIUS.md, backgroundColor: colors.surface, overflow: 'hidden' },
   header: {
-    minHeight: 48,
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
@@ -93,5 +93,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   title: { flexShrink: 1 },
   summary: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end', overflow: 'hidden' },
-  body: { gap: 10, padding: SPACING.md },
+  body: { gap: SPACING.sm, padding: SPACING.md, paddingTop: 10 },
 }));

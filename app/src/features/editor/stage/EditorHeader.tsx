@@ -18,6 +18,7 @@ export const EditorHeader = observer(function EditorHeader() {
   const { document, link } = useEditor();
   const { history } = document;
   const saveStatus = describeSaveStatus({
+    hasSavedDesign: document.designId !== null,
     syncState: link.syncState,
     hasUnsavedChanges: document.hasUnsavedChanges,
     hasDraftWriteFailed: editor.drafts.hasWriteFailed,

@@ -103,9 +103,10 @@ const styles = StyleSheet.create({
     left: SPACING.lg,
     right: SPACING.lg,
     flexDirection: 'row',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  spinner: { marginLeft: 'auto', padding: SPACING.md },
+  spinner: { padding: SPACING.md },
 });

@@ -76,7 +76,7 @@ const PartColorFields = observer(function PartColorFields() {
           />
         ))}
       </View>
-      <FieldErrors fields={['colors']} />
+      <FieldErrors field="colors" />
       <Swatches
         label={`${PART_LABELS[part]} colour`}
         color={colors[part]}
@@ -100,7 +100,7 @@ const OneNozzleField = observer(function OneNozzleField() {
     <>
       <SwitchRow
         label="Preview with one nozzle"
-        description="How it looks if you swap the filament by hand."
+        description="As if you swap the filament by hand."
         tone="pink"
         value={view.showsOneNozzle}
         onChange={(isOn) => view.setShowsOneNozzle(isOn)}

@@ -17,7 +17,7 @@ export const LabelTextField = observer(function LabelTextField() {
   const { document } = useEditor();
   const text = useParam('text');
   const embossMode = useParam('embossMode');
-  const hasError = useFieldErrors(['text']).length > 0;
+  const hasError = useFieldErrors('text').length > 0;
   const [isIconSheetOpen, setIsIconSheetOpen] = useState(false);
   // Where the user left the caret. It holds only for the text that it was in.
   const lastCaret = useRef({ text: '', index: 0 });
@@ -67,7 +67,7 @@ export const LabelTextField = observer(function LabelTextField() {
           </>
         }
       />
-      <FieldErrors fields={['text']} />
+      <FieldErrors field="text" />
       {isBraille && <BrailleCells text={text} />}
       <IconSheet isOpen={isIconSheetOpen} onSelect={insertIcon} onClose={() => setIsIconSheetOpen(false)} />
     </>

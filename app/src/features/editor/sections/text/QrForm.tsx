@@ -43,7 +43,7 @@ const CONTACT_FIELDS = [
 
 export const QrForm = observer(function QrForm() {
   const { qrForm } = useEditor();
-  const hasError = useFieldErrors(['qrPayload']).length > 0;
+  const hasError = useFieldErrors('qrPayload').length > 0;
   return (
     <>
       <SegmentedControl

@@ -1,6 +1,7 @@
 import type { Model } from '@label-designer/generator/model/model';
 import { StyleSheet, View } from 'react-native';
-import { ModelThumbnail } from '../../thumbnail/ModelThumbnail';
+import { Thumbnail } from '../../thumbnail/Thumbnail';
+import { useModelThumbnail } from '../../thumbnail/useModelThumbnail';
 
 /** From back to front. */
 const COPY_STYLES = [
@@ -13,12 +14,16 @@ const COPY_STYLES = [
 export function LabelStack({ model }: { model: Model | null }) {
   return (
     <View aria-hidden style={styles.stage}>
-      {model &&
-        COPY_STYLES.map((copyStyle, index) => (
-          <ModelThumbnail key={index} model={model} hasBackground={false} style={[styles.copy, copyStyle]} />
-        ))}
+      {model && <Copies model={model} />}
     </View>
   );
+}
+
+function Copies({ model }: { model: Model }) {
+  const source = useModelThumbnail(model, false);
+  return COPY_STYLES.map((copyStyle, index) => (
+    <Thumbnail key={index} source={source} style={[styles.copy, copyStyle]} />
+  ));
 }
 
 const styles = StyleSheet.create({

@@ -59,7 +59,8 @@ export class SourceForm {
     if (result instanceof ListError) return this.setTextError(result.message);
     const list = createBatchList(result, this.document.params);
     // The second column of a range is its link, whatever that looks like.
-    this.document.setBatchList(this.kind === 'range' ? setColumnRole(list, 1, 'qrPayload') : list);
+    const hasLinkColumn = this.kind === 'range' && list.columnRoles.length === 2;
+    this.document.setBatchList(hasLinkColumn ? setColumnRole(list, 1, 'qrPayload') : list);
     if (this.kind === 'list') this.text = '';
   }
 

@@ -2,7 +2,7 @@ import { applyEdit } from '@label-designer/generator/design/editDesign';
 import type { DesignParams } from '@label-designer/generator/design/params';
 import { describe, expect, test } from 'vitest';
 import { buildDesign, buildParams, buildValidModel, createParams } from './buildDesign';
-import { expectMargins } from './designProperties';
+import { expectBuildableDesign, expectMargins } from './designProperties';
 import { getBoxSize, getPartBox } from './measureModel';
 
 const TOO_LONG = { field: 'text', message: 'Text too long for this size' };
@@ -46,6 +46,20 @@ describe('auto-fit', () => {
     expect(await buildDesign('braille-tag', { text: 'abcdefghijklmnop' })).toMatchObject({
       errors: [TOO_LONG],
     });
+  });
+
+  test('a resize fix works where smaller letters fit worse than larger ones', async () => {
+    const heart = { shape: 'heart', widthMm: 10, heightMm: 151, border: true, mounting: 'none' } as const;
+    const caption = {
+      text: 'G(F',
+      fontId: 'jetbrains-mono',
+      fontSizeMm: 50,
+      letterSpacingMm: 7.2,
+      textAlign: 'left',
+    } as const;
+    await expectBuildableDesign(
+      createParams('qr-stand', { ...heart, ...caption, qrPayload: 'x'.repeat(56) }),
+    );
   });
 
   test('a resize fix grows only the width where that is enough', async () => {

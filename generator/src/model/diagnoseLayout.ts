@@ -39,10 +39,11 @@ function fitsAtAll(params: DesignParams, fonts: FontLibrary): boolean {
 
 function* findResizeFix(params: DesignParams, fonts: FontLibrary): Task<DesignFix | undefined> {
   const fontSizeMm = params.autoFit ? Math.min(params.fontSizeMm, READABLE_FONT_SIZE_MM) : params.fontSizeMm;
-  return (
-    (yield* findSizeFix(params, (resized) => fitsAtFontSize(resized, fontSizeMm, fonts))) ??
-    (yield* findSizeFix(params, (resized) => fitsAtAll(resized, fonts)))
-  );
+  const isValid = (resized: DesignParams) => fitsAtAll(resized, fonts);
+  // Both sizes are tried: in a tapering shape, smaller letters can sit where it is narrower.
+  const isReadable = (resized: DesignParams) =>
+    fitsAtFontSize(resized, fontSizeMm, fonts) && isValid(resized);
+  return (yield* findSizeFix(params, isReadable)) ?? (yield* findSizeFix(params, isValid));
 }
 
 /** Returns the least intrusive change that makes the whole design fit, if there is one. */

@@ -105,11 +105,10 @@ function listEnlargingFixes(params: DesignParams, scale: number): CandidateFix[]
   const textScale = fontSizeMm / params.fontSizeMm;
   const heightMm = Math.ceil(textScale * params.heightMm);
   const widthMm = Math.ceil(textScale * params.widthMm);
-  const size = formatLength(fontSizeMm);
   return [
-    { label: `Enlarge the text to ${size}`, patch: { fontSizeMm } },
+    { label: 'Enlarge the text', patch: { fontSizeMm } },
     {
-      label: `Enlarge the label for ${size} text`,
+      label: 'Enlarge the label and its text',
       patch: params.autoWidth ? { fontSizeMm, heightMm } : { fontSizeMm, heightMm, widthMm },
     },
   ];

@@ -23,7 +23,7 @@ function getHeading(purpose: string | undefined, expiry: SessionExpiry | null) {
     return { title: 'Sign in', description: `The account ${expiry.email} has been deleted.` };
   }
   if (expiry) {
-    return { title: 'Sign in again', description: 'Your session has expired. Your unsaved work is safe.' };
+    return { title: 'Sign in again', description: 'Your session expired. Your work is safe.' };
   }
   if (purpose === 'save' || purpose === 'export') {
     return { title: `Sign in to ${purpose}`, description: 'Your design stays just as you left it.' };

@@ -44,6 +44,14 @@ function waitForThumbnails(page: Page): Promise<void> {
     .waitFor({ state: 'attached' });
 }
 
+async function swipeRow(page: Page): Promise<void> {
+  const box = await page.getByRole('button', { name: /^Anna’s keys,/ }).boundingBox();
+  if (!box) throw new Error('The row to swipe is not visible');
+  await dragFingers(page, (fraction) => [
+    { x: box.x + box.width * (1 - fraction), y: box.y + box.height / 2 },
+  ]);
+}
+
 async function chooseAction(page: Page, label: string): Promise<void> {
   await pressButton(page, 'More actions for Anna’s keys');
   await pressButton(page, label);
@@ -67,10 +75,7 @@ export const designsScenarios: Scenario[] = [
           await chooseAction(page, 'Duplicate');
         },
       },
-      {
-        name: 'designs-swiped',
-        run: (page) => dragFingers(page, (fraction) => [{ x: 320 - 240 * fraction, y: 350 }]),
-      },
+      { name: 'designs-swiped', run: swipeRow },
       { name: 'designs-menu', run: (page) => pressButton(page, 'More actions for Anna’s keys') },
       { name: 'designs-rename', run: (page) => chooseAction(page, 'Rename') },
       { name: 'designs-confirm-delete', run: (page) => chooseAction(page, 'Delete') },

@@ -1,5 +1,6 @@
 import { ApiError } from '@label-designer/api/errors';
 import { act, screen } from '@testing-library/react-native';
+import { TEST_EMAILS } from '../../../../test/standIns/StubAuthClient';
 import {
   createMakerServices,
   deleteAccount,
@@ -87,6 +88,14 @@ describe('account deletion', () => {
     expect(services.keyValueStore.listKeys()).toEqual(['users/second/designs/unsynced']);
     expect(services.blobStore.listPaths()).toEqual([]);
     expect(await services.tokenStore.getRefreshToken()).toBeNull();
+  });
+
+  test('is not reported to the next user', async () => {
+    await openAccount();
+    await deleteAccount();
+    await signInAs(TEST_EMAILS.second);
+    await press('button', 'Sign out');
+    expect(screen.queryByText('Your account has been deleted')).toBeNull();
   });
 
   test('can be finished after a failure and a restart', async () => {

@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite';
+import { useEffect } from 'react';
 import { useStores } from '../../AppContext';
 import { Notice } from '../../ui/Notice';
 
@@ -6,6 +7,12 @@ import { Notice } from '../../ui/Notice';
 export const DeletionNotice = observer(function DeletionNotice({ onFinish }: { onFinish: () => void }) {
   const { accountDeletion, session } = useStores();
   const { outcome, error, isDeleting, isUnfinished } = accountDeletion;
+  const isSignedIn = session.user !== null;
+
+  // The next person to sign in and out must not read that their account was deleted.
+  useEffect(() => {
+    if (isSignedIn && outcome !== null) accountDeletion.dismissOutcome();
+  }, [accountDeletion, isSignedIn, outcome]);
 
   if (isDeleting) return <Notice kind="info" title="Deleting your account…" />;
   if (isUnfinished) {
@@ -18,7 +25,7 @@ export const DeletionNotice = observer(function DeletionNotice({ onFinish }: { o
       />
     );
   }
-  if (session.user) return null;
+  if (isSignedIn) return null;
   if (error !== null) {
     return (
       <Notice

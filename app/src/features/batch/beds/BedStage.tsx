@@ -39,6 +39,7 @@ export const BedStage = observer(function BedStage({ store, title, panelOverlap 
   const { bedWidthMm, bedDepthMm } = useStores().printer.printer;
   const { state, bedLabels } = store;
   const plan = state.status === 'ready' ? state.batch.plan : null;
+  const hasPager = plan !== null && plan.beds.length > 1;
   const labels = useMemo(
     () =>
       (bedLabels ?? []).map(({ model, offsetXMm, offsetYMm }) => ({ model, xMm: offsetXMm, yMm: offsetYMm })),
@@ -57,7 +58,7 @@ export const BedStage = observer(function BedStage({ store, title, panelOverlap 
             reservedAreas: plan?.layout.reservedAreas,
           }}
           description={describeBed(bedLabels)}
-          insets={{ top: insets.top + BAR_HEIGHT, bottom: panelOverlap + BAR_HEIGHT }}
+          insets={{ top: insets.top + BAR_HEIGHT, bottom: panelOverlap + (hasPager ? BAR_HEIGHT : 0) }}
         />
       </View>
       <View style={styles.bar}>
@@ -72,7 +73,7 @@ export const BedStage = observer(function BedStage({ store, title, panelOverlap 
         </View>
         {plan && !bedLabels && <Spinner label="Building this bed" />}
       </View>
-      {plan && plan.beds.length > 1 && (
+      {hasPager && (
         <BedPager store={store} bedCount={plan.beds.length} labelCount={plan.beds[store.bedIndex].length} />
       )}
     </View>

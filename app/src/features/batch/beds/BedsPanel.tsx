@@ -108,7 +108,7 @@ const PrinterRow = observer(function PrinterRow({ hasPrimeTower = false }: { has
       <ListRow
         icon={Printer}
         title={printer.name}
-        description={hasPrimeTower ? 'Put the prime tower in the grey corner' : 'My printer'}
+        description={hasPrimeTower ? 'Put the prime tower at the back right' : 'My printer'}
         onPress={() => router.push('/printer')}
       />
     </Card>

@@ -127,6 +127,12 @@ const RowFilters = observer(function RowFilters({
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingBottom: SPACING.sm },
   // The same height with chips and without, so that the rows do not move while one is edited.
-  filters: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  caption: { alignSelf: 'flex-end', paddingHorizontal: SPACING.xs },
+  filters: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
+  caption: { paddingHorizontal: SPACING.xs },
 });

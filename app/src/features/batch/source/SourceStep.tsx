@@ -1,6 +1,6 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import { observer } from 'mobx-react-lite';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../../AppContext';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
@@ -21,19 +21,23 @@ const KIND_OPTIONS: { value: SourceKind; label: string }[] = [
   { value: 'range', label: 'Numbered' },
 ];
 
+/** In a shorter window the illustration would push the list's field out of view. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 720;
+
 const NAME_EXAMPLE = 'Anna\nBen\nChloé';
 const QR_EXAMPLE = 'Menu, example.com/menu\nDrinks, example.com/drinks';
 
 export const SourceStep = observer(function SourceStep({ document }: { document: EditorDocument }) {
   const form = getSourceForm(document);
   const isQr = document.params.embossMode === 'qr';
+  const hasRoomForIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
   return (
     <Screen
       title="Make many"
       onBack={goBack}
       footer={<Button label="Continue" disabled={!form.canSubmit} onPress={() => form.submit()} />}
     >
-      <LabelStack model={document.preview.model} />
+      {hasRoomForIllustration && <LabelStack model={document.preview.model} />}
       <View style={styles.introduction}>
         <Text variant="title" align="center">
           One design, a whole list
@@ -89,7 +93,7 @@ const ListFields = observer(function ListFields({ form, isQr }: { form: SourceFo
 });
 
 const styles = StyleSheet.create({
-  introduction: { gap: SPACING.xs, paddingHorizontal: SPACING.xl },
+  introduction: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
   card: { gap: SPACING.md, padding: SPACING.md },
   listInput: { minHeight: 136 },
 });

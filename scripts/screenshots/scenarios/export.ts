@@ -42,15 +42,18 @@ async function exportWhileTyping(page: Page, text: string): Promise<void> {
   await page.getByLabel('Label text').fill(text);
 }
 
-/** Ends each slice of a task after one step, and never resumes the task once its progress passes a third. */
-async function pauseWriting(page: Page): Promise<void> {
+/** Writes on a slowed CPU, so that it takes many slices, and drops the timer of the next one at 25%. */
+async function startWritingAndPause(page: Page): Promise<void> {
+  const isPastThreshold = `document.querySelector('[aria-label="Writing the file"]')?.ariaValueNow > 25`;
   await page.evaluate(`{
-    const [startTimer, getTime] = [setTimeout, performance.now.bind(performance)];
-    const getProgress = () => Number(document.querySelector('[aria-label="Writing the file"]')?.ariaValueNow);
-    let skewMs = 0;
-    performance.now = () => getTime() + (skewMs += getProgress() > 33 ? 0 : 20);
-    setTimeout = (callback, delayMs) => (delayMs === 0 && getProgress() > 33 ? 0 : startTimer(callback, delayMs));
+    const startTimer = setTimeout;
+    setTimeout = (callback, delayMs) => (delayMs === 0 && ${isPastThreshold} ? 0 : startTimer(callback, delayMs));
   }`);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 10 });
+  await pressButton(page, 'Save to device');
+  await page.waitForFunction(isPastThreshold);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 1 });
 }
 
 export const exportScenarios: Scenario[] = [
@@ -108,9 +111,7 @@ export const exportScenarios: Scenario[] = [
     name: 'export-writing',
     async run(page) {
       await openSheet(page, 'QR code stand');
-      await pauseWriting(page);
-      await pressButton(page, 'Save to device');
-      await page.getByText('Writing the file…').waitFor();
+      await startWritingAndPause(page);
     },
   },
   {

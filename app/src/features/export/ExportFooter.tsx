@@ -13,7 +13,7 @@ import type { ExportState, ExportStore } from './ExportStore';
 const BUSY_LABELS: Partial<Record<ExportState['status'], string>> = {
   building: 'Checking the model…',
   writing: 'Writing the file…',
-  delivering: 'Handing it over…',
+  delivering: 'Sending the file…',
 };
 
 /** A share sheet does not report whether the user sent the file, so its wording claims nothing. */

@@ -8,7 +8,7 @@ import {
 } from '@label-designer/generator/export/options';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStores } from '../../AppContext';
 import { playHaptic } from '../../ui/haptics';
 import { Notice } from '../../ui/Notice';
@@ -23,6 +23,9 @@ const FORMAT_TEXTS: Record<ExportFormat, { title: string; description: string }>
   stl: { title: 'Works with every printer', description: 'Shape only, colours not included' },
   obj: { title: 'For 3D apps and print services', description: 'Colours in an MTL file' },
 };
+
+/** The width at which the slicers' names fit on one line. */
+const MIN_CONTROL_WIDTH = 250;
 
 const UNIT_OPTIONS = EXPORT_UNITS.map((unit) => ({ value: unit, label: unit }));
 const UNIT_NAMES: Record<ExportUnit, string> = { mm: 'millimetres', cm: 'centimetres', inch: 'inches' };
@@ -81,13 +84,15 @@ export const ExportOptionsForm = observer(function ExportOptionsForm() {
   );
 });
 
+/** The control moves under its label on a narrow screen and with large text. */
 function OptionRow({ label, children }: { label: string; children: ReactNode }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       <Text aria-hidden style={styles.rowLabel}>
         {label}
       </Text>
-      <View style={styles.control}>{children}</View>
+      <View style={[styles.control, { flexBasis: MIN_CONTROL_WIDTH * fontScale }]}>{children}</View>
     </View>
   );
 }
@@ -95,7 +100,13 @@ function OptionRow({ label, children }: { label: string; children: ReactNode }) 
 const styles = StyleSheet.create({
   form: { gap: SPACING.md },
   group: { gap: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
   rowLabel: { minWidth: 53 },
-  control: { flex: 1 },
+  control: { flexGrow: 1, flexShrink: 1 },
 });

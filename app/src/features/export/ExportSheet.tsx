@@ -85,8 +85,7 @@ export const ExportSheet = observer(function ExportSheet({ isOpen, onClose, subj
 });
 
 function describeLabel({ name, preview: { model }, printCheck }: EditorDocument) {
-  const unbreakableSize = model && formatBoxSize(model.labelBox).replace(/ /g, '\u00a0');
-  const subtitle = unbreakableSize ? `${name} · ${unbreakableSize}` : name;
+  const subtitle = model ? `${name}\n${formatBoxSize(model.labelBox)}` : name;
   return { subtitle, model, warnings: printCheck.warnings ?? [] };
 }
 

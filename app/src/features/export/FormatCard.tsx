@@ -1,6 +1,6 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, RADIUS, SPACING, useTheme } from '../../ui/theme';
@@ -14,9 +14,12 @@ interface FormatCardProps {
   onPress: () => void;
 }
 
+const NAME_WIDTH = 38;
+
 export function FormatCard({ name, title, description, isSelected, onPress }: FormatCardProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       role="radio"
@@ -25,7 +28,7 @@ export function FormatCard({ name, title, description, isSelected, onPress }: Fo
       onPress={onPress}
       style={[styles.card, isSelected && styles.selected]}
     >
-      <Text variant="label" style={styles.name}>
+      <Text variant="label" style={{ minWidth: NAME_WIDTH * fontScale }}>
         {name}
       </Text>
       <View style={styles.texts}>
@@ -56,6 +59,5 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderRadius: RADIUS.md,
   },
   selected: { borderColor: colors.accent, backgroundColor: tones.accent.tint },
-  name: { minWidth: 38 },
   texts: { flex: 1 },
 }));

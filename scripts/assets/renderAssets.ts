@@ -30,7 +30,7 @@ const ICON_PARAMS: DesignParams = {
   reliefMm: 2,
   holeDiameterMm: 6,
   border: false,
-  colors: { base: '#FFF8EE', text: '#E8431F', border: '#E8431F' },
+  colors: { base: '#FFF8EE', text: '#16181D', border: '#16181D' },
 };
 const SPLASH_PARAMS = { ...ICON_PARAMS, colors: { base: '#E8431F', text: '#FFF8EE', border: '#FFF8EE' } };
 

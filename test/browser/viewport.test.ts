@@ -6,9 +6,9 @@ import { useBrowser } from './support/useBrowser';
 
 const openApp = useBrowser();
 const { colors } = getTemplate('keychain').defaults;
-const CENTER = { x: 195, y: 220 };
+const CENTER = { x: 195, y: 190 };
 /** The part of the viewport between the Editor's header and its chips. */
-const MODEL_AREA = { x: 0, y: 70, width: 390, height: 280 };
+const MODEL_AREA = { x: 0, y: 70, width: 390, height: 230 };
 
 /** Returns how many pixels of the viewport have exactly `color`. */
 async function countPixels(page, color: string) {
@@ -56,9 +56,9 @@ test('the mouse wheel zooms', async () => {
 
 test('an upward drag with the mouse turns the text out of sight', async () => {
   const { page } = await openKeychain();
-  await page.mouse.move(CENTER.x, 340);
+  await page.mouse.move(CENTER.x, 290);
   await page.mouse.down();
-  await page.mouse.move(CENTER.x, 20, { steps: 12 });
+  await page.mouse.move(CENTER.x, 0, { steps: 12 });
   await page.mouse.up();
   await expect.poll(() => countPixels(page, colors.text)).toBe(0);
 });

@@ -64,15 +64,18 @@ export function Chip({
 const useStyles = createThemedStyles(({ colors, shadow }) => ({
   touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', flexShrink: 1 },
   chip: {
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: 36,
+    paddingHorizontal: SPACING.md,
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     borderRadius: RADIUS.full,
     backgroundColor: colors.surface,
   },
-  outlined: { paddingHorizontal: 14, borderWidth: 1, borderColor: colors.divider },
-  floating: { paddingHorizontal: SPACING.md, boxShadow: shadow },
+  outlined: { borderWidth: 1, borderColor: colors.divider },
+  floating: { boxShadow: shadow },
   selected: { backgroundColor: colors.text, borderColor: colors.text },
   label: { flexShrink: 1 },
 }));

@@ -1,5 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useEffect, useId, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useSheetRegistration } from './SheetHost';
 import { SHEET_ANIMATION_DURATION_MS, SheetPanel, type SheetProps } from './SheetPanel';
 
@@ -14,6 +15,10 @@ export function Sheet(props: SheetProps) {
   if (isOpen && lastOpenProps !== props) setLastOpenProps(props);
 
   useSheetRegistration(isOpen);
+  useEffect(() => {
+    // This runs before the content mounts, so a field in the sheet can still take the focus.
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
   useEffect(() => {
     if (isOpen) return undefined;
     const timer = setTimeout(() => setLastOpenProps(null), SHEET_ANIMATION_DURATION_MS);

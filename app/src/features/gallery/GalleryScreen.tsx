@@ -66,7 +66,7 @@ export function GalleryScreen() {
       <EmptyState
         icon={SearchX}
         title="No designs match"
-        message="Try another word, or start from any design: its text, size and colours are yours to change."
+        message="Try another word, or start from any design and make it your own."
         action={{ label: 'Show all designs', onPress: clearFilters }}
       />
     );

@@ -34,7 +34,14 @@ function RootStack() {
 
   // No screen is a native modal, which on iOS would cover sheets and toasts.
   return (
-    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        // From iOS 26 a swipe anywhere goes back, which would compete with the viewport and the sliders.
+        fullScreenGestureEnabled: false,
+        contentStyle: { backgroundColor: colors.background },
+      }}
+    >
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="sign-in" options={{ animation: 'slide_from_bottom' }} />
     </Stack>

@@ -11,7 +11,8 @@ import { ViewportController } from './ViewportController';
 function getStageColors({ colors, isDark }: Theme): StageColors {
   return {
     grid: colors.text,
-    bed: isDark ? colors.raised : colors.surface,
+    // A middle grey, on which white and black labels both show.
+    bed: colors.outline,
     reservedArea: colors.secondaryText,
     mark: colors.printMark,
     shadowOpacity: isDark ? 0.45 : 0.2,

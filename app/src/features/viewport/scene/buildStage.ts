@@ -49,7 +49,7 @@ export interface StageOptions {
 /** The grid's radius, as a multiple of the model's. */
 const GRID_RADIUS_RATIO = 3;
 const GRID_OPACITY = 0.11;
-const RESERVED_AREA_OPACITY = 0.16;
+const RESERVED_AREA_OPACITY = 0.4;
 /** Keeps the top face of the last layer before a filament change in the earlier colour. */
 const BAND_TOLERANCE_MM = 0.02;
 /** Keeps a mark clear of the face that it lies on. */

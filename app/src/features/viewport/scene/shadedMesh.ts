@@ -1,4 +1,5 @@
-import type { Mesh } from '@label-designer/generator/mesh/mesh';
+import { countTriangles, type Mesh } from '@label-designer/generator/mesh/mesh';
+import { computeTriangleNormal } from '@label-designer/generator/mesh/triangleNormal';
 import type { Task } from '@label-designer/generator/task/task';
 
 /** A mesh with a unit normal at each vertex. A vertex on a crease is repeated for each side of it. */
@@ -80,32 +81,15 @@ export function* computeShadedMesh(mesh: Mesh): Task<ShadedMesh> {
   const cachedMesh = shadedMeshes.get(mesh);
   if (cachedMesh) return cachedMesh;
 
-  const { positions } = mesh;
   const splitter = new VertexSplitter(mesh);
   const indices = new Uint32Array(mesh.indices.length);
-  for (let offset = 0; offset < indices.length; offset += 3) {
-    if (offset % (3 * TRIANGLES_PER_STEP) === 0) yield;
-    const a = 3 * mesh.indices[offset];
-    const b = 3 * mesh.indices[offset + 1];
-    const c = 3 * mesh.indices[offset + 2];
-    const abX = positions[b] - positions[a];
-    const abY = positions[b + 1] - positions[a + 1];
-    const abZ = positions[b + 2] - positions[a + 2];
-    const acX = positions[c] - positions[a];
-    const acY = positions[c + 1] - positions[a + 1];
-    const acZ = positions[c + 2] - positions[a + 2];
-    const x = abY * acZ - abZ * acY;
-    const y = abZ * acX - abX * acZ;
-    const z = abX * acY - abY * acX;
-    const length = Math.sqrt(x * x + y * y + z * z);
-    for (let corner = offset; corner < offset + 3; corner++) {
-      indices[corner] = splitter.addCorner(
-        mesh.indices[corner],
-        x / length,
-        y / length,
-        z / length,
-        length / 2,
-      );
+  const normal = new Float64Array(3);
+  const triangleCount = countTriangles(mesh);
+  for (let triangleIndex = 0; triangleIndex < triangleCount; triangleIndex++) {
+    if (triangleIndex % TRIANGLES_PER_STEP === 0) yield;
+    const area = computeTriangleNormal(mesh, triangleIndex, normal);
+    for (let corner = 3 * triangleIndex; corner < 3 * triangleIndex + 3; corner++) {
+      indices[corner] = splitter.addCorner(mesh.indices[corner], normal[0], normal[1], normal[2], area);
     }
   }
 

@@ -20,6 +20,8 @@ import { useKeyboardHeight } from './useKeyboardHeight';
 const WIDE_PANEL_WIDTH = 420;
 /** The viewport continues behind the panel's rounded corners. */
 const PANEL_OVERLAP = RADIUS.lg;
+/** The part of a wide window's height that stays clear above the model, and again below it. */
+const WIDE_MARGIN_SHARE = 0.14;
 const RESIZE_ANIMATION = { duration: 250 };
 
 export function EditorLayout() {
@@ -92,10 +94,14 @@ function WideStage({ keyboardHeight }: { keyboardHeight: number }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(keyboardHeight, insets.bottom) + SPACING.sm;
+  const margin = (useWindowDimensions().height - keyboardHeight) * WIDE_MARGIN_SHARE;
   return (
     <View style={[styles.wideStage, { paddingTop: insets.top, paddingLeft: insets.left, paddingBottom }]}>
       <View style={StyleSheet.absoluteFill}>
-        <EditorViewport insetTop={insets.top + HEADER_HEIGHT} insetBottom={paddingBottom + CHIPS_HEIGHT} />
+        <EditorViewport
+          insetTop={insets.top + HEADER_HEIGHT + margin}
+          insetBottom={paddingBottom + CHIPS_HEIGHT + margin}
+        />
       </View>
       <EditorHeader />
       <StageMessages />

@@ -12,3 +12,7 @@ it('centres an input in a frame that barely holds it', () => {
 it('shows the end of an input that is taller than the frame', () => {
   expect(computeScrollOffset({ y: 300, height: 160 }, 100)).toBe(360);
 });
+
+it("scrolls the first section's header out whole", () => {
+  expect(computeScrollOffset({ y: 56, height: 48 }, 200)).toBe(44);
+});

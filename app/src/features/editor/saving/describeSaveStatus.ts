@@ -17,8 +17,7 @@ interface SaveStatus {
 
 export function describeSaveStatus(status: SaveStatus): string {
   const { hasSavedDesign, syncState, hasUnsavedChanges, hasDraftWriteFailed } = status;
-  if (hasUnsavedChanges)
-    return hasSavedDesign || hasDraftWriteFailed ? 'Unsaved changes' : 'Draft kept on this device';
+  if (hasUnsavedChanges) return hasSavedDesign || hasDraftWriteFailed ? 'Unsaved changes' : 'Kept as a draft';
   if (!hasSavedDesign) return 'Not saved yet';
   return syncState ? SAVED_LABELS[syncState] : 'Saved';
 }

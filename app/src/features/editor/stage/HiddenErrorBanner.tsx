@@ -57,5 +57,5 @@ const useStyles = createThemedStyles(({ tones, shadow }) => ({
     boxShadow: shadow,
   },
   message: { flex: 1 },
-  action: { maxWidth: '56%' },
+  action: { maxWidth: '60%' },
 }));

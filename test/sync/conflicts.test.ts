@@ -87,6 +87,19 @@ describe('edits on two devices', () => {
   });
 });
 
+describe('edits in two offline browser tabs', () => {
+  it('are both kept', async () => {
+    const { phone, designId } = await createSyncedDevices();
+    const secondTab = createTestLibrary(phone.dependencies);
+    saveText(secondTab.library, designId, 'Second tab');
+    saveText(phone.library, designId, 'First tab');
+    expect(listDesigns(createTestLibrary(phone.dependencies).library)).toEqual([
+      'Desk sign (copy): Second tab',
+      'Desk sign: First tab',
+    ]);
+  });
+});
+
 describe('a lost response', () => {
   it('makes no copy when the same device edits again', async () => {
     const { phone, fileStore, designId } = await createSyncedDevices();

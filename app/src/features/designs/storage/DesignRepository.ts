@@ -10,6 +10,7 @@ import {
   createUnreadableRecord,
   type DesignRecord,
   designRecordSchema,
+  hasUnsyncedEdits,
 } from './designRecord';
 
 const storedRecordSchema = type('string.json.parse').to(designRecordSchema);
@@ -19,8 +20,6 @@ export class DesignRepository {
   private readonly atom = createAtom('designRecords');
   private readonly keyPrefix: string;
   private readonly parseCache = new Map<string, { body: string; result: ParseResult }>();
-  /** The stored text of each record that could not be read, by design id. */
-  private readonly damagedRecords = new Map<string, string>();
   private loadedRecords: Map<string, DesignRecord> | undefined;
 
   constructor(
@@ -56,10 +55,9 @@ export class DesignRepository {
 
   /** Throws if the device's storage fails. */
   writeRecord(record: DesignRecord): void {
-    const { records } = this;
-    this.backUpDamagedRecord(record.id);
+    this.preserveStoredRecord(record.id);
     this.keyValueStore.setString(this.keyPrefix + record.id, JSON.stringify(record));
-    records.set(record.id, record);
+    this.records.set(record.id, record);
     this.atom.reportChanged();
   }
 
@@ -71,6 +69,7 @@ export class DesignRepository {
   }
 
   removeRecord(id: string): void {
+    this.preserveStoredRecord(id);
     this.keyValueStore.remove(this.keyPrefix + id);
     this.records.delete(id);
     this.parseCache.delete(id);
@@ -89,20 +88,25 @@ export class DesignRepository {
     for (const key of this.keyValueStore.listKeys()) {
       if (!key.startsWith(this.keyPrefix)) continue;
       const id = key.slice(this.keyPrefix.length);
-      const text = this.keyValueStore.getString(key) ?? '';
-      const record = storedRecordSchema(text);
-      const isDamaged = record instanceof type.errors;
-      if (isDamaged) this.damagedRecords.set(id, text);
-      records.set(id, isDamaged ? createUnreadableRecord(id, '') : record);
+      const record = storedRecordSchema(this.keyValueStore.getString(key));
+      records.set(id, record instanceof type.errors ? createUnreadableRecord(id, '') : record);
     }
     return records;
   }
 
-  /** The server's version repairs a damaged record, whose text may hold the only copy of an edit. */
-  private backUpDamagedRecord(id: string): void {
-    const text = this.damagedRecords.get(id);
+  /**
+   * Keeps work that is in storage but not in memory, before it is overwritten: the text of a damaged
+   * record, or an unsynced edit that another browser tab has saved.
+   */
+  private preserveStoredRecord(id: string): void {
+    const text = this.keyValueStore.getString(this.keyPrefix + id);
     if (text === undefined) return;
-    this.keyValueStore.setString(`${getUserPrefix(this.userId)}damagedDesigns/${id}`, text);
-    this.damagedRecords.delete(id);
+    const storedRecord = storedRecordSchema(text);
+    if (storedRecord instanceof type.errors) {
+      this.keyValueStore.setString(`${getUserPrefix(this.userId)}damagedDesigns/${id}`, text);
+    } else if (hasUnsyncedEdits(storedRecord) && storedRecord.body !== this.getRecord(id)?.body) {
+      const result = this.parseBody(storedRecord);
+      if (result.ok) this.writeConflictCopy(result.design, 'edited');
+    }
   }
 }

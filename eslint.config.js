@@ -95,7 +95,7 @@ export default defineConfig(
           paths: phoneImportRestrictions.paths,
           patterns: [
             ...phoneImportRestrictions.patterns,
-            { group: ['react*', 'expo*', '@expo*'], message: 'This code is independent of the UI platform.' },
+            { regex: '^(react|expo|@expo)', message: 'This code is independent of the UI platform.' },
           ],
         },
       ],

@@ -54,7 +54,7 @@ export class PreviewStore {
   async getCurrentResult(): Promise<BuildResult> {
     const build = this.latestBuild ?? this.startBuild();
     await Promise.allSettled([build.result]);
-    return build.params === this.getParams() ? build.result : this.getCurrentResult();
+    return build.controller.signal.aborted ? this.getCurrentResult() : build.result;
   }
 
   retry(): void {

@@ -1,4 +1,4 @@
-import { LABEL_FONTS } from '@label-designer/generator/text/fontCatalog';
+import { LABEL_FONTS, type LabelFont } from '@label-designer/generator/text/fontCatalog';
 import List from 'lucide-react-native/icons/list';
 import { observer } from 'mobx-react-lite';
 import { useRef, useState } from 'react';
@@ -24,7 +24,8 @@ export const FontPicker = observer(function FontPicker() {
     ({ preview, params }) => (preview.model?.params ?? params).text.trim() || EMPTY_TEXT_SAMPLE,
   );
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const list = useRef<FlatList>(null);
+  const list = useRef<FlatList<LabelFont>>(null);
+  const hasUserScrolled = useRef(false);
   const tileWidth = TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale);
   const itemLength = tileWidth + TILE_GAP;
   const tileText = getTileText(sampleText);
@@ -58,7 +59,10 @@ export const FontPicker = observer(function FontPicker() {
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
           getItemLayout={(_, index) => ({ index, length: itemLength, offset: index * itemLength })}
-          onContentSizeChange={() => scrollToFont(fontId)}
+          onContentSizeChange={() => {
+            if (!hasUserScrolled.current) scrollToFont(fontId);
+          }}
+          onScrollBeginDrag={() => (hasUserScrolled.current = true)}
           contentContainerStyle={styles.content}
           renderItem={({ item: font }) => (
             <View style={{ width: itemLength }}>

@@ -13,6 +13,8 @@ import { ManualClock } from './support/ManualClock';
 import { type ReceivedMail, SmtpListener } from './support/SmtpListener';
 
 const MAIL_TIMEOUT_MS = 30_000;
+/** Test files run in parallel, and together must stay below PostgreSQL's default of 100 connections. */
+const POOL_SIZE = 4;
 const TEST_SETTINGS = {
   tokenSecret: 'test-token-secret-0123456789-0123456789',
   trustProxy: false,
@@ -36,7 +38,7 @@ export async function startTestServer() {
 
   /** Starts an instance with its own connection pool on the shared database. */
   async function startInstance(overrides: Partial<ServerDependencies> = {}, settings = {}) {
-    const database = connectDatabase(temporaryDatabase.url);
+    const database = connectDatabase(temporaryDatabase.url, POOL_SIZE);
     const server = await createServer({
       database,
       mailer: new SmtpMailer(smtp.url, 'Label Designer <accounts@example.com>'),

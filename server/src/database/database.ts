@@ -8,16 +8,16 @@ import type { Tables } from './tables';
 /** A connection pool, or a transaction on it. */
 export type Database = Kysely<Tables>;
 
-const POOL_SIZE = 10;
+const DEFAULT_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 4000;
 /** Releases the row locks of an instance that died in the middle of a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
-export function connectDatabase(databaseUrl: string): Database {
+export function connectDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZE): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: POOL_SIZE,
+    max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,

@@ -1,6 +1,5 @@
 import type { Model } from '@label-designer/generator/model/model';
 import type { Task } from '@label-designer/generator/task/task';
-import { encode as encodePng } from 'fast-png';
 import { PerspectiveCamera } from 'three';
 import { applyCameraPose, computeFraming, getHomeAngles, type Size } from '../viewport/camera/cameraPose';
 import { computeContactShadow } from '../viewport/scene/contactShadow';
@@ -8,6 +7,7 @@ import { computeShadeRange, type ShadeRange } from '../viewport/scene/lighting';
 import { getAssemblyMatrix, listHullPoints } from '../viewport/scene/placement';
 import { computeShadedMesh } from '../viewport/scene/shadedMesh';
 import { createShadowSampler } from './createShadowSampler';
+import { encodePng } from './encodePng';
 import { NO_PART, Rasterizer } from './Rasterizer';
 
 export interface PictureOptions extends Size {
@@ -90,8 +90,7 @@ export function* renderPixels(model: Model, options: PictureOptions): Task<Uint8
 
 /** Returns a PNG of `model` with a transparent background. */
 export function* renderPng(model: Model, options: PictureOptions): Task<Uint8Array> {
-  const data = yield* renderPixels(model, options);
-  return encodePng({ width: options.width, height: options.height, data }, { zlib: { level: 1 } });
+  return yield* encodePng(yield* renderPixels(model, options), options.width, options.height);
 }
 
 const thumbnails = new WeakMap<Model, Uint8Array>();

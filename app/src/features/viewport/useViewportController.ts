@@ -1,12 +1,15 @@
 import { compareShallow, compareStructural } from 'mobx';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, PixelRatio } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { runTaskInSlices } from '../../services/runTaskInSlices';
 import { useTheme, type Theme } from '../../ui/theme';
 import { buildStage, type StageColors, type StageOptions } from './scene/buildStage';
 import type { ViewportContent } from './viewportContent';
 import { ViewportController } from './ViewportController';
+
+/** In points. */
+const GRID_LINE_WIDTH = 0.75;
 
 function getStageColors({ colors, isDark }: Theme): StageColors {
   return {
@@ -30,7 +33,7 @@ function useStableValue<Value>(value: Value, isEqual: (first: Value, second: Val
 /** Returns a controller that shows `content` and draws only while the app is in the foreground. */
 export function useViewportController(
   content: ViewportContent | null,
-  { marks, colorBands }: Omit<StageOptions, 'colors'>,
+  { marks, colorBands }: Pick<StageOptions, 'marks' | 'colorBands'>,
 ): ViewportController {
   const theme = useTheme();
   const isMotionReduced = useReducedMotion();
@@ -54,7 +57,12 @@ export function useViewportController(
     if (!stableContent) return undefined;
     const abortController = new AbortController();
     const { signal } = abortController;
-    const options = { colors: getStageColors(theme), marks: stableMarks, colorBands: stableBands };
+    const options = {
+      colors: getStageColors(theme),
+      gridLineWidthPixels: GRID_LINE_WIDTH * PixelRatio.get(),
+      marks: stableMarks,
+      colorBands: stableBands,
+    };
     runTaskInSlices(buildStage(stableContent, options), { signal }).then(
       (stage) => controller.setStage(stage),
       (error: unknown) => {

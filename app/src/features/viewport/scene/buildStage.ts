@@ -42,13 +42,13 @@ export interface StageColors {
 
 export interface StageOptions {
   colors: StageColors;
+  gridLineWidthPixels: number;
   marks?: PrintMark[];
   colorBands?: ColorBand[];
 }
 
 /** The grid's radius, as a multiple of the model's. */
 const GRID_RADIUS_RATIO = 3;
-const GRID_OPACITY = 0.11;
 const RESERVED_AREA_OPACITY = 0.4;
 /** Keeps the top face of the last layer before a filament change in the earlier colour. */
 const BAND_TOLERANCE_MM = 0.02;
@@ -104,14 +104,17 @@ function addMarks(stage: Stage, model: Model, marks: PrintMark[], color: string)
   stage.scene.add(group);
 }
 
-function* buildModelStage(model: Model, { colors, marks = [], colorBands }: StageOptions): Task<Stage> {
+function* buildModelStage(
+  model: Model,
+  { colors, gridLineWidthPixels, marks = [], colorBands }: StageOptions,
+): Task<Stage> {
   const stage = new Stage({ kind: 'model', model }, listHullPoints(model), getHomeAngles(model));
 
   const { center, radius } = new Sphere().setFromPoints(stage.hullPoints);
   const gridBounds = new Box2()
     .expandByPoint(new Vector2(center.x, center.y))
     .expandByScalar(GRID_RADIUS_RATIO * radius);
-  stage.addGroundLayer(gridBounds, createGridMaterial(colors.grid, GRID_OPACITY, true));
+  stage.addGroundLayer(gridBounds, createGridMaterial(colors.grid, gridLineWidthPixels, true));
 
   const shadow = yield* computeContactShadow(model);
   const texture = stage.trackResource(
@@ -130,13 +133,16 @@ function getAreaBounds({ xMm, yMm, widthMm, depthMm }: BedArea): Box2 {
   return new Box2(new Vector2(xMm, yMm), new Vector2(xMm + widthMm, yMm + depthMm));
 }
 
-function* buildBedStage(bed: BedContent, { colors, colorBands }: StageOptions): Task<Stage> {
+function* buildBedStage(
+  bed: BedContent,
+  { colors, gridLineWidthPixels, colorBands }: StageOptions,
+): Task<Stage> {
   const corners = [0, bed.widthMm].flatMap((x) => [0, bed.depthMm].map((y) => new Vector3(x, y, 0)));
   const stage = new Stage(bed, corners, BED_ANGLES);
 
   const bedBounds = getAreaBounds({ xMm: 0, yMm: 0, widthMm: bed.widthMm, depthMm: bed.depthMm });
   stage.addGroundLayer(bedBounds, createFlatMaterial(colors.bed));
-  stage.addGroundLayer(bedBounds, createGridMaterial(colors.grid, GRID_OPACITY, false));
+  stage.addGroundLayer(bedBounds, createGridMaterial(colors.grid, gridLineWidthPixels, false));
   for (const area of bed.reservedAreas ?? []) {
     stage.addGroundLayer(getAreaBounds(area), createFlatMaterial(colors.reservedArea, RESERVED_AREA_OPACITY));
   }

@@ -45,14 +45,14 @@ const GRID_FRAGMENT_SHADER = `
   uniform vec3 color;
   uniform float opacity;
   uniform float edgeFade;
+  uniform float lineWidthPixels;
   varying vec2 planeUv;
   varying vec2 groundMm;
   const float CELL_SIZE_MM = 10.0;
-  const float LINE_HALF_WIDTH_PIXELS = 1.4;
   void main() {
     vec2 cell = groundMm / CELL_SIZE_MM;
     vec2 pixelsToLine = abs(fract(cell - 0.5) - 0.5) / fwidth(cell);
-    float line = 1.0 - min(min(pixelsToLine.x, pixelsToLine.y) / LINE_HALF_WIDTH_PIXELS, 1.0);
+    float line = 1.0 - min(min(pixelsToLine.x, pixelsToLine.y) / lineWidthPixels, 1.0);
     float fade = 1.0 - edgeFade * smoothstep(0.12, 0.5, length(planeUv - 0.5));
     gl_FragColor = vec4(color, opacity * line * fade);
   }`;
@@ -71,6 +71,8 @@ const FLAT_FRAGMENT_SHADER = `
   void main() {
     gl_FragColor = vec4(color, opacity);
   }`;
+
+const GRID_OPACITY = 0.11;
 
 /** Beyond the height of any model. */
 export const UNBOUNDED_Z_MM = 1000;
@@ -99,10 +101,11 @@ export function createPartMaterial(color: string, minZMm = -UNBOUNDED_Z_MM, maxZ
   });
 }
 
-export function createGridMaterial(color: string, opacity: number, fadesAtEdge: boolean) {
+export function createGridMaterial(color: string, lineWidthPixels: number, fadesAtEdge: boolean) {
   return createLayerMaterial(GRID_FRAGMENT_SHADER, {
     color: parseSrgbColor(color),
-    opacity,
+    opacity: GRID_OPACITY,
+    lineWidthPixels,
     edgeFade: Number(fadesAtEdge),
   });
 }

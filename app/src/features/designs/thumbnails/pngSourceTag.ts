@@ -1,9 +1,8 @@
 import { concatBytes } from '@noble/hashes/utils.js';
-import crc32 from 'crc-32';
+import { createPngChunk } from '../../thumbnail/pngChunk';
 
 /** The last chunk of every PNG file. */
 const END_CHUNK_LENGTH = 12;
-const CHUNK_TYPE_LENGTH = 4;
 
 /**
  * Writes `tag` into `png` as a "Source" text chunk. A design has one thumbnail key on the server, so the
@@ -21,13 +20,5 @@ export function hasSourceTag(png: Uint8Array, tag: string): boolean {
 }
 
 function createSourceChunk(tag: string): Uint8Array {
-  const typeAndData = new TextEncoder().encode(`tEXtSource\0${tag}`);
-  const dataLength = typeAndData.length - CHUNK_TYPE_LENGTH;
-  return concatBytes(encodeUint32(dataLength), typeAndData, encodeUint32(crc32.buf(typeAndData)));
-}
-
-function encodeUint32(value: number): Uint8Array {
-  const bytes = new Uint8Array(4);
-  new DataView(bytes.buffer).setUint32(0, value);
-  return bytes;
+  return createPngChunk('tEXt', new TextEncoder().encode(`Source\0${tag}`));
 }

@@ -6,6 +6,7 @@ import { systemClock } from '@label-designer/server/clock';
 import { createServer } from '@label-designer/server/createServer';
 import { connectDatabase } from '@label-designer/server/database/database';
 import { describeError } from '@label-designer/server/describeError';
+import { migrateDatabase } from '@label-designer/server/migrations/migrateDatabase';
 
 import { DEFAULT_DEV_SERVER_PORT } from '../devServerPort';
 import { ConsoleMailer } from './ConsoleMailer';
@@ -23,6 +24,7 @@ const DEV_SETTINGS = {
 async function startApi(port: number): Promise<() => Promise<void>> {
   const databaseUrl = await findDatabaseUrl();
   if (!(await isDatabasePresent(databaseUrl))) await createDatabase(databaseUrl);
+  await migrateDatabase(databaseUrl);
   const database = connectDatabase(databaseUrl);
   const server = await createServer({
     database,

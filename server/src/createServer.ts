@@ -21,7 +21,6 @@ import { disableBodyParsing } from './http/disableBodyParsing';
 import { sendDatabaseUnavailable, sendError, setErrorHandlers } from './http/errorResponses';
 import type { Mailer } from './mail/Mailer';
 import { MailQueue } from './mail/MailQueue';
-import { migrateDatabase } from './migrations/migrateDatabase';
 
 const MAX_JSON_BODY_BYTES = 16 * 1024;
 const IDLE_SOCKET_TIMEOUT_MS = 60_000;
@@ -38,11 +37,9 @@ export interface ServerDependencies {
   logger?: FastifyServerOptions['logger'];
 }
 
-/** Migrates `database` and returns the server, not yet listening. Closing it leaves `database` open. */
+/** Returns the server, not yet listening. `database` must be migrated, and stays open when the server closes. */
 export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
   const { database, clock, settings, logger } = dependencies;
-  await migrateDatabase(database);
-
   const server = Fastify({
     logger,
     trustProxy: settings.trustProxy,
@@ -53,6 +50,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     frameworkErrors: (_error, _request, reply) =>
       void sendError(reply, 'invalid_request', 'The URL is malformed'),
   });
+  server.removeContentTypeParser('text/plain');
   setErrorHandlers(server, database);
   addResponseHeaders(server);
   await server.register(cors, {

@@ -5,12 +5,14 @@ import { createServer } from './createServer';
 import { connectDatabase } from './database/database';
 import { describeError } from './describeError';
 import { SmtpMailer } from './mail/SmtpMailer';
+import { migrateDatabase } from './migrations/migrateDatabase';
 import { parseSettings } from './settings';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 async function startServer(): Promise<void> {
   const settings = parseSettings(process.env);
+  await migrateDatabase(settings.databaseUrl);
   const database = connectDatabase(settings.databaseUrl);
   const server = await createServer({
     database,

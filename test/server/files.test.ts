@@ -139,8 +139,13 @@ describe('refused uploads', () => {
     });
   });
 
-  test('an unsupported precondition gets 400', async () => {
-    expect((await putFile(designPath, '{}', { 'If-None-Match': '"abc"' })).status).toBe(400);
+  test.each([
+    { 'If-None-Match': '"abc"' },
+    { 'If-Match': '*' },
+    { 'If-Match': '"abc", "def"' },
+    { 'If-Match': '"abc"', 'If-None-Match': '*' },
+  ])('the unsupported precondition %j gets 400', async (headers) => {
+    expect((await putFile(designPath, '{}', headers)).status).toBe(400);
   });
 });
 

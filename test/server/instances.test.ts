@@ -55,12 +55,12 @@ test('two instances accept one of several writes with one precondition', async (
 
 test('instances that start together migrate an empty database', async () => {
   const temporaryDatabase = await createTemporaryDatabase();
-  const databases = Array.from({ length: 3 }, () => connectDatabase(temporaryDatabase.url));
+  const database = connectDatabase(temporaryDatabase.url);
   onTestFinished(async () => {
-    await Promise.all(databases.map((database) => database.destroy()));
+    await database.destroy();
     await temporaryDatabase.drop();
   });
-  await Promise.all(databases.map(migrateDatabase));
+  await runInParallel(3, () => migrateDatabase(temporaryDatabase.url));
 
-  expect(await databases[0].selectFrom('users').select('id').execute()).toEqual([]);
+  expect(await database.selectFrom('users').select('id').execute()).toEqual([]);
 });

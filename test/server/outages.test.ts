@@ -1,12 +1,15 @@
 import { getDesignKey } from '@label-designer/api/fileKeys';
 import { connectDatabase } from '@label-designer/server/database/database';
 import { sql } from 'kysely';
-import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { replaceDatabaseName } from '../../dev/server/localPostgres';
 import { TEST_PASSWORD as password } from '../standIns/StubAuthClient';
 import { createUniqueEmail } from './startTestServer';
+import { DatabaseProxy } from './support/DatabaseProxy';
 import { useTestServer } from './support/useTestServer';
+
+const UNAVAILABLE = { status: 503, json: { code: 'unavailable' } };
 
 const server = await useTestServer();
 const { api } = server;
@@ -14,7 +17,6 @@ const { api } = server;
 describe('with the database down', () => {
   const databaseName = new URL(server.databaseUrl).pathname.slice(1);
   const maintenanceDatabase = connectDatabase(replaceDatabaseName(server.databaseUrl, 'postgres'));
-  const UNAVAILABLE = { status: 503, json: { code: 'unavailable' } };
 
   /** Affects only this file's temporary database. */
   async function stopDatabase() {
@@ -58,6 +60,39 @@ describe('with the database down', () => {
     });
     await expect(transaction).rejects.toThrow();
     await startDatabase();
+
+    expect((await api.call('GET', '/health')).status).toBe(200);
+  });
+});
+
+describe('with a database that keeps its connections open but does not answer', () => {
+  /** The instance has one connection, so a request can succeed only if the stalled one has been replaced. */
+  async function startStalledInstance() {
+    const proxy = new DatabaseProxy(server.databaseUrl);
+    const database = connectDatabase(await proxy.start(), { poolSize: 1, checkoutTimeoutMs: 2000 });
+    const instance = await server.startInstance({ database });
+    onTestFinished(() => proxy.stop());
+    await instance.api.call('GET', '/health');
+    proxy.isStalled = true;
+    return { proxy, api: instance.api };
+  }
+
+  test('/health answers 503', async () => {
+    const { api } = await startStalledInstance();
+
+    expect(await api.call('GET', '/health')).toMatchObject(UNAVAILABLE);
+  });
+
+  test('a request answers 503', async () => {
+    const { api } = await startStalledInstance();
+
+    expect(await api.postJson('/auth/logout', { refreshToken: '' })).toMatchObject(UNAVAILABLE);
+  });
+
+  test('the server recovers on a new connection', async () => {
+    const { proxy, api } = await startStalledInstance();
+    await api.call('GET', '/health');
+    proxy.isStalled = false;
 
     expect((await api.call('GET', '/health')).status).toBe(200);
   });

@@ -114,6 +114,18 @@ describe('malformed requests', () => {
     });
   });
 
+  test.each(['text/plain', 'application/x-www-form-urlencoded'])(
+    'a body sent as %s is told the expected type',
+    async (contentType) => {
+      const response = await api.postJson('/auth/signup', {}, { 'Content-Type': contentType });
+
+      expect(response).toMatchObject({
+        status: 400,
+        json: { message: 'Content-Type must be application/json' },
+      });
+    },
+  );
+
   const paths = ['signup', 'verify', 'login', 'refresh', 'forgot', 'reset', 'logout'].map(
     (name) => `/auth/${name}`,
   );

@@ -4,6 +4,7 @@ import type { Session } from '@label-designer/api/auth';
 import { createServer, type ServerDependencies } from '@label-designer/server/createServer';
 import { connectDatabase } from '@label-designer/server/database/database';
 import { SmtpMailer } from '@label-designer/server/mail/SmtpMailer';
+import { migrateDatabase } from '@label-designer/server/migrations/migrateDatabase';
 import { vi } from 'vitest';
 
 import { createTemporaryDatabase } from '../../dev/server/createTemporaryDatabase';
@@ -30,6 +31,7 @@ export function createUniqueEmail(): string {
 /** The real server on loopback, with its own temporary database and SMTP listener. */
 export async function startTestServer() {
   const temporaryDatabase = await createTemporaryDatabase();
+  await migrateDatabase(temporaryDatabase.url);
   const smtp = new SmtpListener();
   await smtp.start();
   const clock = new ManualClock();
@@ -38,7 +40,7 @@ export async function startTestServer() {
 
   /** Starts an instance with its own connection pool on the shared database. */
   async function startInstance(overrides: Partial<ServerDependencies> = {}, settings = {}) {
-    const database = connectDatabase(temporaryDatabase.url, POOL_SIZE);
+    const database = overrides.database ?? connectDatabase(temporaryDatabase.url, { poolSize: POOL_SIZE });
     const server = await createServer({
       database,
       mailer: new SmtpMailer(smtp.url, 'Label Designer <accounts@example.com>'),

@@ -12,6 +12,7 @@ import { parseInput } from '../http/parseInput';
 import type { FileService } from './FileService';
 
 const querySchema = type({ prefix: 'string > 0', 'cursor?': /^[\w./-]*$/ });
+const WILDCARD_OR_LIST_PATTERN = /[*,]/;
 
 interface KeyRoute {
   Params: { '*': string };
@@ -67,8 +68,11 @@ export const fileRoutes: FastifyPluginCallback<{ files: FileService }> = (server
 /** An unsupported form is refused, because ignoring it would make the write unconditional. */
 function parsePrecondition(headers: IncomingHttpHeaders): Precondition | undefined {
   const { 'if-match': ifMatch, 'if-none-match': ifNoneMatch } = headers;
-  if (ifNoneMatch === undefined)
-    return ifMatch === undefined ? undefined : { ifMatch: parseEtagHeader(ifMatch) };
-  if (ifNoneMatch === '*' && ifMatch === undefined) return { ifAbsent: true };
+  if (ifMatch === undefined) {
+    if (ifNoneMatch === undefined) return undefined;
+    if (ifNoneMatch === '*') return { ifAbsent: true };
+  } else if (ifNoneMatch === undefined && !WILDCARD_OR_LIST_PATTERN.test(ifMatch)) {
+    return { ifMatch: parseEtagHeader(ifMatch) };
+  }
   throw new ApiError('invalid_request', 'Send either If-Match with one ETag, or If-None-Match: *');
 }

@@ -26,6 +26,9 @@ export function setErrorHandlers(server: FastifyInstance, database: Database): v
       if (error.retryAfterSeconds) reply.header('Retry-After', error.retryAfterSeconds);
       return sendError(reply, error.code, error.message);
     }
+    if (error.code === 'FST_ERR_CTP_INVALID_MEDIA_TYPE') {
+      return sendError(reply, 'invalid_request', 'Content-Type must be application/json');
+    }
     if ('statusCode' in error && error.statusCode && error.statusCode < 500) {
       return sendError(reply, error.statusCode === 413 ? 'body_too_large' : 'invalid_request', error.message);
     }

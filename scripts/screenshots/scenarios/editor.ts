@@ -127,7 +127,7 @@ export const editorScenarios: Scenario[] = [
   defineScenario(
     'dimensions',
     'Name plate',
-    (page) => page.getByRole('switch', { name: 'Show Dimensions' }).click(),
+    (page) => page.getByRole('switch', { name: 'Dimensions' }).click(),
     true,
   ),
   { name: 'editor-naming', run: openNameSheet },

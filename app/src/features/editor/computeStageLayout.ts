@@ -1,6 +1,9 @@
 /** The part of the visible space under the header that the model gets. */
 const MODEL_SHARE = 0.35;
 const MODEL_SHARE_OVER_EXPANDED_PANEL = 0.2;
+/** In a low window the chips, whose height is fixed, would leave the model too little of its share. */
+const MODEL_SHARE_IN_LOW_WINDOW = 0.42;
+const LOW_WINDOW_HEIGHT = 700;
 
 interface StageConditions {
   windowHeight: number;
@@ -22,7 +25,9 @@ export function computeStageLayout(conditions: StageConditions): StageLayout {
   const computeHeight = (share: number, coveredHeight = 0) =>
     Math.round(headerBottom + (windowHeight - coveredHeight - headerBottom) * share);
 
-  const fullHeight = computeHeight(MODEL_SHARE);
+  const fullHeight = computeHeight(
+    windowHeight < LOW_WINDOW_HEIGHT ? MODEL_SHARE_IN_LOW_WINDOW : MODEL_SHARE,
+  );
   if (keyboardHeight > 0) return { fullHeight, visibleHeight: computeHeight(MODEL_SHARE, keyboardHeight) };
   return {
     fullHeight,

@@ -65,5 +65,6 @@ function defineProject(platform, preset) {
 // Jest runs every `*.test.tsx` file, once for each phone platform. Vitest runs every `*.test.ts` file.
 export default {
   projects: [defineProject('ios', iosPreset), defineProject('android', androidPreset)],
-  testTimeout: 120_000,
+  // With an empty cache, the first test of a file also transforms the modules that its routes load.
+  testTimeout: 300_000,
 };

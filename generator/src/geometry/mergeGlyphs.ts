@@ -52,7 +52,10 @@ export function* mergeGlyphs(glyphs: Footprint[], strokeOffset: number): Task<Fo
       region = unionRegion(
         cluster.flatMap(({ footprint }) => resolveFootprint(translateFootprint(footprint, -x, -y))),
       );
-      if (strokeOffset !== 0) region = offsetRegion(region, strokeOffset);
+      if (strokeOffset !== 0) {
+        yield;
+        region = offsetRegion(region, strokeOffset);
+      }
       mergedRegionByKey.set(key, region);
       yield;
     }

@@ -52,10 +52,12 @@ const VERTICES_PER_STEP = 1024;
  */
 export function* triangulateContours(contours: WeightedContour[]): Task<Triangulation | null> {
   if (contours.some(({ contour }) => contour.length < 3)) return null;
-  const vertices = sortPoints(linkVertices(contours));
+  const linkedVertices = linkVertices(contours);
+  if (linkedVertices.length > VERTICES_PER_STEP) yield;
+  const vertices = sortPoints(linkedVertices);
   const sweep = new Sweep();
   for (let start = 0; start < vertices.length; start += VERTICES_PER_STEP) {
-    if (start > 0) yield;
+    if (vertices.length > VERTICES_PER_STEP) yield;
     if (!sweep.addVertices(vertices, start, Math.min(start + VERTICES_PER_STEP, vertices.length)))
       return null;
   }

@@ -1,6 +1,15 @@
-import { area, EndType, FillRule, inflatePaths, JoinType, ramerDouglasPeucker, union } from 'clipper2-ts';
+import {
+  area,
+  EndType,
+  FillRule,
+  inflatePaths,
+  JoinType,
+  ramerDouglasPeucker,
+  simplifyPath,
+} from 'clipper2-ts';
 import type { DesignParams } from '../design/params';
-import { toGridUnits } from '../geometry/grid';
+import { fillContours, offsetRegion, unionRegion } from '../geometry/booleans';
+import { CURVE_TOLERANCE_MM, toGridUnits } from '../geometry/grid';
 import {
   computeBounds,
   createFootprint,
@@ -12,7 +21,6 @@ import {
 import type { Task } from '../task/task';
 import { findBridges } from './bridges';
 import { getEdgeDistanceMm } from './holes';
-import { insetSmoothContour } from './insetSmoothContour';
 import { getContentMargin } from './margins';
 import type { Plate } from './plate';
 import { findOuterContour } from './plateRegions';
@@ -23,6 +31,8 @@ const FILLET_RADIUS = toGridUnits(2);
 
 /** The outline is far from the letters, so it need not follow them as closely as the letters do their font. */
 const TOLERANCE = toGridUnits(0.06);
+
+const SIMPLIFY_TOLERANCE = toGridUnits(CURVE_TOLERANCE_MM / 2);
 
 /** Material around a hole beyond the minimum, for strength. */
 const LUG_REINFORCEMENT_MM = 0.6;
@@ -46,15 +56,20 @@ function simplifyContour(contour: Contour): Region {
   return region;
 }
 
-function growPaths(paths: Region, distance: number, endType: EndType): Region {
-  return inflatePaths(paths, distance, JoinType.Round, endType, undefined, TOLERANCE);
+/** A union leaves edges that are too short to have a reliable direction, which show as hairline notches. */
+function removeShortEdges(contour: Contour): Region {
+  return [simplifyPath(contour, SIMPLIFY_TOLERANCE)];
+}
+
+function growSegments(segments: Contour[], distance: number): Region {
+  return inflatePaths(segments, distance, JoinType.Round, EndType.Round, undefined, TOLERANCE);
 }
 
 function growIsland({ footprint, margin }: Island): Contour {
   const distance = margin + FILLET_RADIUS;
   let entry = grownByRegion.get(footprint.region);
   if (entry?.distance !== distance) {
-    entry = { distance, grown: [findOuterContour(growPaths(footprint.region, distance, EndType.Polygon))] };
+    entry = { distance, grown: [findOuterContour(offsetRegion(footprint.region, distance, TOLERANCE))] };
     grownByRegion.set(footprint.region, entry);
   }
   return resolveFootprint({ ...footprint, region: entry.grown })[0];
@@ -97,9 +112,11 @@ export function* traceTextOutline(plate: Plate, content: Footprint[], params: De
     yield;
   }
   const islandContours = islands.map(({ footprint }) => resolveFootprint(footprint)[0]);
-  const bridges = growPaths(findBridges(islandContours, margin), margin + FILLET_RADIUS, EndType.Round);
+  const bridges = growSegments(findBridges(islandContours, margin), margin + FILLET_RADIUS);
   yield;
-  const grownOutline = findOuterContour(union([...grownContours, ...bridges], FillRule.NonZero));
+  const grownOutline = findOuterContour(fillContours([...grownContours, ...bridges], FillRule.NonZero));
   yield;
-  return findOuterContour(insetSmoothContour(grownOutline, FILLET_RADIUS));
+  const outline = findOuterContour(offsetRegion(removeShortEdges(grownOutline), -FILLET_RADIUS));
+  yield;
+  return findOuterContour(unionRegion(removeShortEdges(outline)));
 }

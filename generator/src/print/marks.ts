@@ -19,7 +19,7 @@ export function* createMarks(details: FineDetail[], params: DesignParams): Task<
   for (const { kind, features, x, y } of details) {
     let region = markRegionByFeatures.get(features);
     if (!region) {
-      region = offsetRegion(features.map(traceFeature), MARK_MARGIN, 'miter');
+      region = offsetRegion(features.map(traceFeature), MARK_MARGIN);
       markRegionByFeatures.set(features, region);
       yield;
     }

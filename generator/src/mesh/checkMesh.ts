@@ -1,6 +1,7 @@
 import { GRID_UNITS_PER_MM } from '../geometry/grid';
 import { runInSteps, type Task } from '../task/task';
 import { countTriangles, type Mesh } from './mesh';
+import { computeTriangleNormal } from './triangleNormal';
 
 export const MAX_TRIANGLE_COUNT = 500_000;
 
@@ -35,12 +36,14 @@ export function* checkMesh(mesh: Mesh): Task<MeshDefect | null> {
     edgeStarts[corner] = edgeStart;
     edgeEnds[corner] = edgeEnd;
   };
+  const normal = new Float64Array(3);
   yield* runInSteps(triangleCount, ITEMS_PER_STEP, (start, end) => {
     for (let corner = 3 * start; corner < 3 * end; corner += 3) {
       const a = weldedVertices[indices[corner]];
       const b = weldedVertices[indices[corner + 1]];
       const c = weldedVertices[indices[corner + 2]];
-      if (isDegenerate(positions, 3 * a, 3 * b, 3 * c)) defects.add('degenerateTriangle');
+      // The negation also catches the area of a triangle with a NaN coordinate.
+      if (!(computeTriangleNormal(mesh, corner / 3, normal) > 0)) defects.add('degenerateTriangle');
       addCorner(corner, a, b, c);
       addCorner(corner + 1, b, c, a);
       addCorner(corner + 2, c, a, b);
@@ -102,18 +105,4 @@ function* weldVertices(positions: Float32Array): Task<Int32Array> {
     }
   });
   return weldedVertices;
-}
-
-/** `a`, `b` and `c` are offsets into `positions`. A triangle with a NaN coordinate is degenerate too. */
-function isDegenerate(positions: Float32Array, a: number, b: number, c: number): boolean {
-  const ux = positions[b] - positions[a];
-  const uy = positions[b + 1] - positions[a + 1];
-  const uz = positions[b + 2] - positions[a + 2];
-  const vx = positions[c] - positions[a];
-  const vy = positions[c + 1] - positions[a + 1];
-  const vz = positions[c + 2] - positions[a + 2];
-  const nx = uy * vz - uz * vy;
-  const ny = uz * vx - ux * vz;
-  const nz = ux * vy - uy * vx;
-  return !(nx * nx + ny * ny + nz * nz > 0);
 }

@@ -65,7 +65,7 @@ function* fitBraille(plate: Plate, params: DesignParams, fonts: FontLibrary): Ta
   for (;;) {
     const layout = layoutBraille(params.text, maxWidthMm, params.textAlign);
     if (layout.dots.length === 0) return yield* fitLetters(null, plate, params, fonts);
-    if (layout.widthMm > maxWidthMm) return null;
+    if (layout.widthMm > maxWidthMm || layout.heightMm > params.heightMm) return null;
     const content = yield* fitLetters({ kind: 'braille', layout }, plate, params, fonts);
     if (content) return content;
     maxWidthMm = layout.widthMm - BRAILLE_CELL_PITCH_MM / 2;

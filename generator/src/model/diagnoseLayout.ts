@@ -9,7 +9,7 @@ import type { Mounting } from '../design/options';
 import type { DesignParams } from '../design/params';
 import { MIN_EDGE_DISTANCE_MM } from '../plate/holes';
 import { layoutPlate } from '../plate/layoutPlate';
-import { runTask, type Task } from '../task/task';
+import type { Task } from '../task/task';
 import type { FontLibrary } from '../text/FontLibrary';
 import { widenDesign } from './layoutDesign';
 import { findSizeFix } from './sizeFix';
@@ -27,13 +27,14 @@ const SHRINK_FIX: DesignFix = { label: 'Shrink the text to fit', patch: { autoFi
 const WRAP_FIX: DesignFix = { label: 'Wrap the text to fit', patch: { autoFit: true, wordWrap: true } };
 
 /** Returns whether the design fits with its letters at `fontSizeMm`, without searching for a size. */
-function fitsAtFontSize(params: DesignParams, fontSizeMm: number, fonts: FontLibrary): boolean {
+function* fitsAtFontSize(params: DesignParams, fontSizeMm: number, fonts: FontLibrary): Task<boolean> {
+  yield;
   const probe = { ...widenDesign(params), fontSizeMm, autoFit: false };
   const plate = layoutPlate(probe);
-  return plate !== null && runTask(fitContent(plate, probe, fonts)) !== null;
+  return plate !== null && (yield* fitContent(plate, probe, fonts)) !== null;
 }
 
-function fitsAtAll(params: DesignParams, fonts: FontLibrary): boolean {
+function fitsAtAll(params: DesignParams, fonts: FontLibrary): Task<boolean> {
   return fitsAtFontSize(params, params.autoFit ? LIMITS.fontSizeMm.min : params.fontSizeMm, fonts);
 }
 
@@ -41,8 +42,9 @@ function* findResizeFix(params: DesignParams, fonts: FontLibrary): Task<DesignFi
   const fontSizeMm = params.autoFit ? Math.min(params.fontSizeMm, READABLE_FONT_SIZE_MM) : params.fontSizeMm;
   const isValid = (resized: DesignParams) => fitsAtAll(resized, fonts);
   // Both sizes are tried: in a tapering shape, smaller letters can sit where it is narrower.
-  const isReadable = (resized: DesignParams) =>
-    fitsAtFontSize(resized, fontSizeMm, fonts) && isValid(resized);
+  function* isReadable(resized: DesignParams): Task<boolean> {
+    return (yield* fitsAtFontSize(resized, fontSizeMm, fonts)) && (yield* isValid(resized));
+  }
   return (yield* findSizeFix(params, isReadable)) ?? (yield* findSizeFix(params, isValid));
 }
 
@@ -50,8 +52,7 @@ function* findResizeFix(params: DesignParams, fonts: FontLibrary): Task<DesignFi
 function* findFitFix(params: DesignParams, fonts: FontLibrary): Task<DesignFix | undefined> {
   if (!hasLetters(params)) return yield* findResizeFix(params, fonts);
   for (const fix of [SHRINK_FIX, WRAP_FIX]) {
-    if (fitsAtAll({ ...params, ...fix.patch }, fonts)) return fix;
-    yield;
+    if (yield* fitsAtAll({ ...params, ...fix.patch }, fonts)) return fix;
   }
   for (const patch of [{}, SHRINK_FIX.patch, WRAP_FIX.patch]) {
     const fix = yield* findResizeFix({ ...params, ...patch }, fonts);
@@ -68,7 +69,13 @@ function describeMountingError({ mounting }: DesignParams): DesignIssue {
   };
 }
 
-function doesQrCodeFit(params: DesignParams): boolean {
+function* doesMountingFit(params: DesignParams): Task<boolean> {
+  yield;
+  return layoutPlate(widenDesign(params)) !== null;
+}
+
+function* doesQrCodeFit(params: DesignParams): Task<boolean> {
+  yield;
   const plate = layoutPlate(widenDesign(params));
   return plate !== null && doesContentFit(composeContent(createSmallestQrCode(params), null, params), plate);
 }
@@ -78,11 +85,10 @@ export function* diagnoseLayout(params: DesignParams, fonts: FontLibrary): Task<
   const fitFix = yield* findFitFix(params, fonts);
 
   // Where no change makes the whole design fit, the fix resolves only the reported error.
-  const doesMountingFit = (candidate: DesignParams) => layoutPlate(widenDesign(candidate)) !== null;
-  if (!doesMountingFit(params)) {
+  if (!(yield* doesMountingFit(params))) {
     return { ...describeMountingError(params), fix: fitFix ?? (yield* findSizeFix(params, doesMountingFit)) };
   }
-  if (params.embossMode === 'qr' && !doesQrCodeFit(params)) {
+  if (params.embossMode === 'qr' && !(yield* doesQrCodeFit(params))) {
     const { sizeMm } = createSmallestQrCode(params);
     return {
       field: 'qrPayload',

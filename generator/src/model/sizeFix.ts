@@ -2,30 +2,32 @@ import type { DesignFix } from '../design/issue';
 import { formatLength, roundLength } from '../design/length';
 import { LIMITS } from '../design/limits';
 import type { DesignParams } from '../design/params';
-import { bisect } from '../content/bisect';
+import { bisectWithTask } from '../content/bisect';
 import type { Task } from '../task/task';
 import { CURVED_SHAPES, resizeDesign, widenDesign } from './layoutDesign';
 
 const MAX_SIZE_MM = LIMITS.widthMm.max;
 
-type SizeTest = (widthMm: number, heightMm: number) => boolean;
+type SizeTest = (widthMm: number, heightMm: number) => Task<boolean>;
 
 /** Returns a small valid size: wider if that is enough, else taller, else both. */
 function* findSize(params: DesignParams, isValid: SizeTest): Task<[number, number] | null> {
   const { widthMm, heightMm } = params;
   const findWidth = (validWidthMm: number, fixedHeightMm: number) =>
-    bisect(validWidthMm, Math.ceil(widthMm), (width) => isValid(width, fixedHeightMm));
+    bisectWithTask(validWidthMm, Math.ceil(widthMm), (width) => isValid(width, fixedHeightMm));
   const findHeight = (fixedWidthMm: number, validHeightMm: number) =>
-    bisect(validHeightMm, Math.ceil(heightMm), (height) => isValid(fixedWidthMm, height));
+    bisectWithTask(validHeightMm, Math.ceil(heightMm), (height) => isValid(fixedWidthMm, height));
 
   // Growing one side alone would distort a curved shape.
   const isCurved = CURVED_SHAPES.includes(params.shape);
-  if (!isCurved && isValid(MAX_SIZE_MM, heightMm)) return [yield* findWidth(MAX_SIZE_MM, heightMm), heightMm];
-  if (!isCurved && isValid(widthMm, MAX_SIZE_MM)) return [widthMm, yield* findHeight(widthMm, MAX_SIZE_MM)];
-  if (!isValid(MAX_SIZE_MM, MAX_SIZE_MM)) return null;
+  if (!isCurved && (yield* isValid(MAX_SIZE_MM, heightMm)))
+    return [yield* findWidth(MAX_SIZE_MM, heightMm), heightMm];
+  if (!isCurved && (yield* isValid(widthMm, MAX_SIZE_MM)))
+    return [widthMm, yield* findHeight(widthMm, MAX_SIZE_MM)];
+  if (!(yield* isValid(MAX_SIZE_MM, MAX_SIZE_MM))) return null;
 
   const grow = (lengthMm: number, growthMm: number) => Math.min(MAX_SIZE_MM, Math.ceil(lengthMm) + growthMm);
-  const growthMm = yield* bisect(MAX_SIZE_MM, 0, (growth) =>
+  const growthMm = yield* bisectWithTask(MAX_SIZE_MM, 0, (growth) =>
     isValid(grow(widthMm, growth), grow(heightMm, growth)),
   );
   const newHeightMm = yield* findHeight(grow(widthMm, growthMm), grow(heightMm, growthMm));
@@ -35,7 +37,7 @@ function* findSize(params: DesignParams, isValid: SizeTest): Task<[number, numbe
 /** Returns a fix that enlarges the design until it passes `isValid`, or `undefined` if no size does. */
 export function* findSizeFix(
   params: DesignParams,
-  isValid: (resized: DesignParams) => boolean,
+  isValid: (resized: DesignParams) => Task<boolean>,
 ): Task<DesignFix | undefined> {
   const size = yield* findSize(widenDesign(params), (widthMm, heightMm) =>
     isValid(resizeDesign(params, { widthMm, heightMm })),

@@ -79,6 +79,7 @@ describe('fallback', () => {
 
   test.each([
     ['直', 'noto-sans-sc'],
+    ['佐々木', 'noto-sans-jp'],
     ['直す', 'noto-sans-jp'],
     ['直한', 'noto-sans-kr'],
   ])('the ideograph in %s comes from %s', async (text, expectedFont) => {

@@ -8,7 +8,8 @@ export interface FontPreference {
   ideographFontId: FontFileId;
 }
 
-const KANA = /[\u3041-\u3096\u30a1-\u30fa\uff66-\uff9d]/;
+/** Kana, and the signs 々 and 〆, which names such as 佐々木 contain. */
+const JAPANESE = /[\u3005\u3006\u3041-\u3096\u30a1-\u30fa\uff66-\uff9d]/;
 const HANGUL = /[\u1100-\u11ff\u3131-\u318e\uac00-\ud7a3]/;
 
 const IDEOGRAPH_FONT_IDS: FontFileId[] = ['noto-sans-sc', 'noto-sans-jp', 'noto-sans-kr'];
@@ -31,7 +32,7 @@ const SCRIPT_FONT_IDS: Partial<Record<string, FontFileId[]>> = {
 
 /** Ideographs take their Japanese form in a text with kana, and their Korean form in one with Hangul. */
 export function createFontPreference(text: string, fontId: FontId): FontPreference {
-  if (KANA.test(text)) return { fontId, ideographFontId: 'noto-sans-jp' };
+  if (JAPANESE.test(text)) return { fontId, ideographFontId: 'noto-sans-jp' };
   if (HANGUL.test(text)) return { fontId, ideographFontId: 'noto-sans-kr' };
   return { fontId, ideographFontId: 'noto-sans-sc' };
 }

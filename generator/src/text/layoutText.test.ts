@@ -187,6 +187,18 @@ describe('wrapping', () => {
     expect(await wrapText('Room\u00a0101', 6)).toEqual(['Room\u00a0101']);
   });
 
+  test('breaks Chinese text between its characters', async () => {
+    expect(await wrapText('请保持安静随手关门吧', 2)).toContain('请保持安静\n随手关门吧');
+  });
+
+  test('starts no line with a closing sign', async () => {
+    expect(await wrapText('请保持安静，随手关门', 2)).toContain('请保持安静，\n随手关门');
+  });
+
+  test('keeps a Japanese name whole', async () => {
+    expect(await wrapText('長谷川 翔', 6)).toEqual(['長谷川 翔', '長谷川\n翔']);
+  });
+
   test('makes no empty line of repeated spaces', async () => {
     expect(await wrapText('one   two', 6)).toHaveLength(2);
   });

@@ -1,20 +1,20 @@
 import { GRID_UNITS_PER_MM } from '../geometry/grid';
 import type { FontLibrary } from './FontLibrary';
 import { getLineScale, type TextStyle } from './layoutText';
+import { splitWords, type Word } from './splitWords';
 
 /** Finds the narrowest wrapping to within 1/4096 of the unwrapped width. */
 const BISECTION_STEP_COUNT = 12;
 
 /** Each word is shaped once, however many wrappings are tried. */
-interface Word {
-  text: string;
+interface MeasuredWord extends Word {
   /** In capital heights. */
   advance: number;
   letterCount: number;
 }
 
 interface MeasuredText {
-  paragraphs: Word[][];
+  paragraphs: MeasuredWord[][];
   spaceAdvance: number;
 }
 
@@ -40,15 +40,18 @@ export function listWrappings(
       else tooNarrowWidth = width;
     }
     const lines = breakLines(measuredText, style, sufficientWidth);
-    if (lines.length === lineCount) wrappings.push(lines.join('\n'));
+    if (lines.length === lineCount) wrappings.push(lines.map(joinWords).join('\n'));
   }
   return wrappings;
 }
 
 function measureText(text: string, style: TextStyle, fonts: FontLibrary): MeasuredText {
-  const paragraphs = text.split('\n').map((line) => line.trim().split(' '));
+  const paragraphs = text.split('\n').map((line) => splitWords(line.trim()));
   const shapedWords = fonts.shapeText(
-    paragraphs.flat().join('\n'),
+    paragraphs
+      .flat()
+      .map((word) => word.text)
+      .join('\n'),
     style.fontId,
     style.letterSpacingMm !== 0,
   );
@@ -57,41 +60,49 @@ function measureText(text: string, style: TextStyle, fonts: FontLibrary): Measur
     paragraphs: paragraphs.map((words) =>
       words.map((word) => {
         const { advance, letterCount } = shapedWords[wordIndex++];
-        return { text: word, advance, letterCount };
+        return { ...word, advance, letterCount };
       }),
     ),
     spaceAdvance: fonts.measureSpace(style.fontId),
   };
 }
 
-/** Returns the width of `word` and one space, in grid units, on the line at `lineIndex`. */
-function measureWord(word: Word, spaceAdvance: number, lineIndex: number, style: TextStyle): number {
-  const spacing = (word.letterCount + 1) * style.letterSpacingMm * GRID_UNITS_PER_MM;
-  return (word.advance + spaceAdvance) * getLineScale(lineIndex, style) + spacing;
+/** Returns the width of `word` and its separator, in grid units, on the line at `lineIndex`. */
+function measureWord(word: MeasuredWord, spaceAdvance: number, lineIndex: number, style: TextStyle): number {
+  const spaceCount = word.separator.length;
+  const spacing = (word.letterCount + spaceCount) * style.letterSpacingMm * GRID_UNITS_PER_MM;
+  return (word.advance + spaceCount * spaceAdvance) * getLineScale(lineIndex, style) + spacing;
 }
 
-/** Breaks greedily at spaces. A word that is wider than `maxWidth` stays whole. */
+function joinWords(words: Word[]): string {
+  return words
+    .map(({ text, separator }) => text + separator)
+    .join('')
+    .trimEnd();
+}
+
+/** Breaks greedily between words. A word that is wider than `maxWidth` stays whole. */
 function breakLines(
   { paragraphs, spaceAdvance }: MeasuredText,
   style: TextStyle,
   maxWidth: number,
-): string[] {
-  const lines: string[] = [];
+): Word[][] {
+  const lines: Word[][] = [];
   for (const words of paragraphs) {
-    let lineWords: string[] = [];
+    let lineWords: Word[] = [];
     let lineWidth = 0;
     for (const word of words) {
       // Consecutive spaces give empty words, which stay at the end of their line.
       const canBreak = lineWords.length > 0 && word.text !== '';
       if (canBreak && lineWidth + measureWord(word, 0, lines.length, style) > maxWidth) {
-        lines.push(lineWords.join(' '));
+        lines.push(lineWords);
         lineWords = [];
         lineWidth = 0;
       }
-      lineWords.push(word.text);
+      lineWords.push(word);
       lineWidth += measureWord(word, spaceAdvance, lines.length, style);
     }
-    lines.push(lineWords.join(' '));
+    lines.push(lineWords);
   }
   return lines;
 }

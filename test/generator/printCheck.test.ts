@@ -38,6 +38,18 @@ const PROBLEM_CASES = [
     message: /strokes are thinner/,
   },
   {
+    name: 'an icon whose strokes and gaps are both fine',
+    templateId: 'drawer-label',
+    overrides: { text: 'Bikes 🚲' },
+    message: /strokes are thinner/,
+  },
+  {
+    name: 'letters thickened until their gaps close',
+    templateId: 'desk-sign',
+    overrides: { text: 'M3 × 12 screws', fontId: 'alfa-slab-one', shape: 'tag', strokeOffsetMm: 0.3 },
+    message: /gaps in the text/,
+  },
+  {
     name: 'crowded letters',
     templateId: 'nameplate',
     overrides: { text: 'HHH', fontId: 'inter', fontSizeMm: 10, letterSpacingMm: -1.7 },

@@ -4,6 +4,8 @@ import type { Task } from '../task/task';
 /** Edges that open by more than this angle form a corner, not a stroke or a gap. */
 const MAX_OPENING_ANGLE = (25 * Math.PI) / 180;
 const MAX_DIRECTION_PRODUCT = -Math.cos(MAX_OPENING_ANGLE);
+/** A shorter span, in grid units, is rounding error at a vertex that two edges share. */
+const MIN_SPAN_LENGTH = 0.01;
 const EDGES_PER_STEP = 200;
 
 /** Material lies to the left of every edge, so a stroke is measured leftwards and a gap rightwards. */
@@ -118,7 +120,7 @@ function measureSpan(edge: Edge, other: Edge, side: Side, maxWidth: number): Spa
   } else if (startWidth <= 0 || startWidth >= maxWidth) {
     return null;
   }
-  if (from >= to) return null;
+  if (to - from < MIN_SPAN_LENGTH) return null;
 
   const measureCrossing = (position: number): Crossing => ({
     distance: edge.startDistance + position,

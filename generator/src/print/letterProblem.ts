@@ -1,5 +1,6 @@
 import { area } from 'clipper2-ts';
 import { formatLength } from '../design/length';
+import { LIMITS } from '../design/limits';
 import type { DesignParams } from '../design/params';
 import { toMillimetres } from '../geometry/grid';
 import type { Model } from '../model/model';
@@ -14,6 +15,8 @@ import { type CandidateFix, type Problem, roundUpToStep } from './problem';
 const SAFETY_FACTOR = 1.1;
 /** Enlarging can reveal features that were too short to count, so a larger size is tried as well. */
 const ENLARGEMENT_FACTORS = [1, 1.5];
+/** The narrowest feature can call for a huge scale, so these are tried first, with thickening for the rest. */
+const MODEST_SCALES = [1.25, 1.5, 2];
 const LINE_SPACING_INCREASE = 0.1;
 
 /** What the narrowest feature of one kind lacks, as a width and as a scale. */
@@ -39,6 +42,9 @@ export function* findLetterProblem(model: Model, { nozzleMm }: Printer): Task<Pr
     candidateFixes: [
       ...(strokes ? listThickeningFixes(model, strokes, nozzleMm) : []),
       ...(gaps && !strokes ? listOpeningFixes(model.params, gaps) : []),
+      ...MODEST_SCALES.filter((modestScale) => modestScale < scale).flatMap((modestScale) =>
+        listModestEnlargingFixes(model, modestScale, strokes, nozzleMm),
+      ),
       ...ENLARGEMENT_FACTORS.flatMap((factor) => listEnlargingFixes(model.params, factor * scale)),
     ],
   };
@@ -61,10 +67,11 @@ function measureShortfall(
 function listThickeningFixes(model: Model, strokes: Shortfall, nozzleMm: number): CandidateFix[] {
   const { params } = model;
   const strokeOffsetMm = roundUpToStep('strokeOffsetMm', params.strokeOffsetMm + strokes.widthMm / 2);
-  const letterSpacingMm = roundUpToStep('letterSpacingMm', params.letterSpacingMm + strokes.widthMm);
-  // A counter that closes completely leaves no gap to warn about. Only specks may close.
-  const counterCount = countHoles(model, getGapRule(nozzleMm).maxWidth ** 2);
-  const isAcceptable = (fixedModel: Model) => countHoles(fixedModel, 0) >= counterCount;
+  const letterSpacingMm = roundUpToStep(
+    'letterSpacingMm',
+    Math.max(0, params.letterSpacingMm) + strokes.widthMm,
+  );
+  const isAcceptable = createCounterTest(model, nozzleMm);
 
   const fixes: CandidateFix[] = [{ label: 'Thicken the letters', patch: { strokeOffsetMm }, isAcceptable }];
   if (!hasJoinedLetters(params)) {
@@ -72,6 +79,30 @@ function listThickeningFixes(model: Model, strokes: Shortfall, nozzleMm: number)
     fixes.push({ label: 'Thicken and space the letters', patch, isAcceptable });
   }
   return fixes;
+}
+
+/** Returns fixes that enlarge the letters by `scale`, and thicken them by what their `strokes` still lack. */
+function listModestEnlargingFixes(
+  model: Model,
+  scale: number,
+  strokes: Shortfall | null,
+  nozzleMm: number,
+): CandidateFix[] {
+  const fixes = listEnlargingFixes(model.params, scale);
+  if (!strokes || strokes.scale <= scale) return fixes;
+  const remainderMm = (strokes.widthMm * (strokes.scale - scale)) / (strokes.scale - 1);
+  const strokeOffsetMm = roundUpToStep(
+    'strokeOffsetMm',
+    scale * model.params.strokeOffsetMm + remainderMm / 2,
+  );
+  const isAcceptable = createCounterTest(model, nozzleMm);
+  return fixes.map(({ label, patch }) => ({ label, patch: { ...patch, strokeOffsetMm }, isAcceptable }));
+}
+
+/** A counter that closes completely leaves no gap to warn about, so the test counts them. Only specks may close. */
+function createCounterTest(model: Model, nozzleMm: number): (fixedModel: Model) => boolean {
+  const counterCount = countHoles(model, getGapRule(nozzleMm).maxWidth ** 2);
+  return (fixedModel) => countHoles(fixedModel, 0) >= counterCount;
 }
 
 function listOpeningFixes(params: DesignParams, gaps: Shortfall): CandidateFix[] {
@@ -82,6 +113,7 @@ function listOpeningFixes(params: DesignParams, gaps: Shortfall): CandidateFix[]
       -roundUpToStep('strokeOffsetMm', gaps.widthMm / 2 - params.strokeOffsetMm),
     );
     fixes.push({ label: 'Thin the letters', patch: { strokeOffsetMm } });
+    if (strokeOffsetMm > 0) fixes.push({ label: 'Thin the letters', patch: { strokeOffsetMm: 0 } });
   }
   if (params.letterSpacingMm < 0) {
     fixes.push({ label: 'Reset the letter spacing', patch: { letterSpacingMm: 0 } });
@@ -103,8 +135,8 @@ function listOpeningFixes(params: DesignParams, gaps: Shortfall): CandidateFix[]
 function listEnlargingFixes(params: DesignParams, scale: number): CandidateFix[] {
   const fontSizeMm = roundUpToStep('fontSizeMm', scale * params.fontSizeMm);
   const textScale = fontSizeMm / params.fontSizeMm;
-  const heightMm = Math.ceil(textScale * params.heightMm);
-  const widthMm = Math.ceil(textScale * params.widthMm);
+  const heightMm = Math.min(LIMITS.heightMm.max, Math.ceil(textScale * params.heightMm));
+  const widthMm = Math.min(LIMITS.widthMm.max, Math.ceil(textScale * params.widthMm));
   return [
     { label: 'Enlarge the text', patch: { fontSizeMm } },
     {

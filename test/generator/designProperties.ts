@@ -8,7 +8,7 @@ import { computePrintBounds } from '@label-designer/generator/model/printBounds'
 import { runTask } from '@label-designer/generator/task/task';
 import { expect } from 'vitest';
 import { buildParams, fonts } from './buildDesign';
-import { expectGuarantees } from './guarantees';
+import { expectClosedSolids } from './guarantees';
 import { withManifold } from './manifold';
 
 const MAX_FIX_COUNT = 8;
@@ -20,7 +20,7 @@ const MIN_MARGIN_MM = 1.97;
  * Applies the fix of the first error until the design builds, asserting that each fix removes its
  * error. Returns `null` at text that is too long for any plate, the only error without a fix.
  */
-async function buildWithFixes(initialParams: DesignParams): Promise<Model | null> {
+export async function buildWithFixes(initialParams: DesignParams): Promise<Model | null> {
   let params = initialParams;
   let result = await buildParams(params);
   for (let fixCount = 0; !result.ok; fixCount++) {
@@ -75,7 +75,7 @@ function expectPrintBounds({ params, printBox }: Model): void {
 export async function expectBuildableDesign(params: DesignParams): Promise<void> {
   const model = await buildWithFixes(params);
   if (!model) return;
-  expectGuarantees(model);
+  expectClosedSolids(model);
   expectMargins(model);
   expectPrintBounds(model);
 }

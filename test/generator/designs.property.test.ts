@@ -2,11 +2,13 @@ import { EMBOSS_MODES, MOUNTINGS, SHAPES } from '@label-designer/generator/desig
 import fc from 'fast-check';
 import { test } from 'vitest';
 import { designArbitrary } from './designArbitraries';
-import { expectBuildableDesign } from './designProperties';
+import { buildWithFixes, expectBuildableDesign } from './designProperties';
+import { expectGuarantees } from './guarantees';
 
 // A longer search: DESIGN_SEED=7 DESIGN_RUNS=10 npx vitest run designs.property
 const SEED = Number(process.env.DESIGN_SEED ?? 1);
 const RUN_COUNT = Number(process.env.DESIGN_RUNS ?? 1);
+const REFERENCE_DESIGN_COUNT = 3;
 
 const COMBINATIONS = SHAPES.flatMap((shape) =>
   MOUNTINGS.filter((mounting) => (shape === 'brick') === (mounting === 'studs')).flatMap((mounting) =>
@@ -15,7 +17,7 @@ const COMBINATIONS = SHAPES.flatMap((shape) =>
 ).map((combination, index) => ({ ...combination, index }));
 
 test.each(COMBINATIONS)(
-  '$shape, $mounting, $embossMode: a random design keeps the guarantees once its fixes are applied',
+  '$shape, $mounting, $embossMode: a random design is closed and within its margins once its fixes are applied',
   async ({ index, ...combination }) => {
     const designs = designArbitrary.map((params) => ({ ...params, ...combination }));
     await fc.assert(fc.asyncProperty(designs, expectBuildableDesign), {
@@ -25,3 +27,16 @@ test.each(COMBINATIONS)(
     });
   },
 );
+
+test.each(EMBOSS_MODES)('%s: random designs have the volumes that manifold-3d gives', async (embossMode) => {
+  const property = fc.asyncProperty(designArbitrary, async (params) => {
+    const model = await buildWithFixes({ ...params, embossMode });
+    fc.pre(model !== null);
+    expectGuarantees(model);
+  });
+  await fc.assert(property, {
+    seed: SEED * EMBOSS_MODES.length + EMBOSS_MODES.indexOf(embossMode),
+    numRuns: RUN_COUNT * REFERENCE_DESIGN_COUNT,
+    endOnFailure: true,
+  });
+});

@@ -22,7 +22,7 @@ function expectVolume(actual: number, expected: number, tolerance: number, subje
   );
 }
 
-function expectPieceGuarantees(piece: Piece): void {
+function expectClosedPiece(piece: Piece): void {
   const fusedMesh = meshFusedSolid(piece);
   const fusedVolume = computeVolume(fusedMesh);
   expect(runTask(checkMesh(fusedMesh)), `defect of the fused ${piece.name}`).toBeNull();
@@ -30,14 +30,20 @@ function expectPieceGuarantees(piece: Piece): void {
 
   const partVolumeSum = piece.parts.reduce((sum, { mesh }) => sum + computeVolume(mesh), 0);
   expectVolume(partVolumeSum, fusedVolume, EXACT_TOLERANCE, 'the sum of the parts');
+  for (const { name, mesh } of piece.parts) {
+    expect(runTask(checkMesh(mesh)), `defect of the ${name} part`).toBeNull();
+  }
 
   withManifold((scope) => {
     const components = scope.importMesh(fusedMesh).decompose();
     components.forEach((component) => scope.track(component));
     expect(components.length, `components of the ${piece.name}`).toBe(1);
+  });
+}
 
+function expectReferenceVolumes(piece: Piece): void {
+  withManifold((scope) => {
     const referenceParts = piece.parts.map(({ name, mesh }) => {
-      expect(runTask(checkMesh(mesh)), `defect of the ${name} part`).toBeNull();
       const reference = scope.buildSolid(piece.extrusions.filter(({ part }) => part === name));
       expectVolume(computeVolume(mesh), reference.volume(), REFERENCE_TOLERANCE, `the ${name} part`);
       return reference;
@@ -62,11 +68,14 @@ function expectSupportedLetters({ pieces: [label], letters, params }: Model): vo
   });
 }
 
-/**
- * Asserts that each piece is one closed solid on the bed, that its parts are closed and add up to it
- * without overlapping, and that manifold-3d's 3D booleans give the same volumes.
- */
-export function expectGuarantees(model: Model): void {
-  model.pieces.forEach(expectPieceGuarantees);
+/** Asserts that each piece is one closed solid on the bed, and that its parts are closed and add up to it. */
+export function expectClosedSolids(model: Model): void {
+  model.pieces.forEach(expectClosedPiece);
   expectSupportedLetters(model);
+}
+
+/** Also asserts that manifold-3d's 3D booleans, which are slow, give the same volumes and no overlap. */
+export function expectGuarantees(model: Model): void {
+  expectClosedSolids(model);
+  model.pieces.forEach(expectReferenceVolumes);
 }

@@ -2,12 +2,15 @@
 import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { API_PATH } from './lib/browser/serveWebBuild';
 import { runExpo } from './lib/runExpo';
 
+const SERVER_URL = 'https://labels.example.com';
+
 const BUNDLES = [
-  { projectDirectory: 'app', platform: 'ios' },
-  { projectDirectory: 'app', platform: 'android' },
-  { projectDirectory: 'web', platform: 'web' },
+  { projectDirectory: 'app', platform: 'ios', serverUrl: SERVER_URL },
+  { projectDirectory: 'app', platform: 'android', serverUrl: SERVER_URL },
+  { projectDirectory: 'web', platform: 'web', serverUrl: API_PATH },
 ] as const;
 
 /** Source maps name modules by their path from the repository's root. */
@@ -24,13 +27,13 @@ async function listModulePaths(outputDirectory: string): Promise<string[]> {
   return modulePaths;
 }
 
-for (const { projectDirectory, platform } of BUNDLES) {
+for (const { projectDirectory, platform, serverUrl } of BUNDLES) {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'label-designer-bundle-'));
   try {
     await runExpo(
       projectDirectory,
       ['export', '--platform', platform, '--source-maps', '--output-dir', outputDirectory],
-      { EXPO_PUBLIC_SERVER_URL: 'https://labels.example.com' },
+      { EXPO_PUBLIC_SERVER_URL: serverUrl },
     );
     const modulePaths = await listModulePaths(outputDirectory);
     if (!modulePaths.includes(APP_MODULE_PATH)) {

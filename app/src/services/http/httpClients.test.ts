@@ -114,6 +114,14 @@ describe('HttpFileStore', () => {
     expect(fetchMock).toHaveBeenCalledOnce();
   });
 
+  test("reports a proxy's size limit as a file that is too large", async () => {
+    fetchMock.mockImplementation(async () => new Response('<html>Too large</html>', { status: 413 }));
+
+    expect(await runToCompletion(fileStore.putFile('token', KEY, BODY))).toMatchObject({
+      error: { code: 'file_too_large' },
+    });
+  });
+
   test('gives a 25 MB upload ten minutes', async () => {
     const response = new Response('', { headers: { ETag: '"abc"' } });
     fetchMock.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 600_000, response)));

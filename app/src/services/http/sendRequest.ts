@@ -1,4 +1,4 @@
-import { ApiError, isServerErrorCode } from '@label-designer/api/errors';
+import { ApiError, ERROR_STATUSES, isServerErrorCode } from '@label-designer/api/errors';
 import { type } from 'arktype';
 
 const TIMEOUT_SECONDS = 10;
@@ -75,11 +75,13 @@ function awaitTransfer<Result>(
   });
 }
 
-/** A response without one of the server's codes comes from a proxy, so it never counts as a rejection. */
+/** A response without one of the server's codes comes from a proxy, so it never ends a session. */
 function createResponseError(response: Response, body: Uint8Array): ApiError {
   const errorBody = errorBodySchema(new TextDecoder().decode(body));
   if (errorBody instanceof type.errors || !isServerErrorCode(errorBody.code)) {
-    return new ApiError('unavailable', `Status ${response.status} came without a known error code`);
+    // A proxy's size limit is not an outage: it must fail this file alone, without retries.
+    const code = response.status === ERROR_STATUSES.file_too_large ? 'file_too_large' : 'unavailable';
+    return new ApiError(code, `Status ${response.status} came without a known error code`);
   }
   const retryAfterSeconds = Number(response.headers.get('Retry-After')) || undefined;
   return new ApiError(errorBody.code, errorBody.message, retryAfterSeconds);

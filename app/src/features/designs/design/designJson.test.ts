@@ -61,6 +61,17 @@ describe('parseDesign', () => {
 });
 
 describe('serializeDesign', () => {
+  it('keeps fields that this release does not know', () => {
+    const unknownFields = { tags: ['office'], params: { ...fullDesign.params, bevelMm: 1 } };
+    const { design } = parseObject({ ...fullDesign, ...unknownFields });
+    expect(JSON.parse(serializeDesign(design))).toMatchObject(unknownFields);
+  });
+
+  it('omits a stored syncState, which belongs to a device', () => {
+    const { design } = parseObject({ ...fullDesign, syncState: 'local' });
+    expect(JSON.parse(serializeDesign(design))).not.toHaveProperty('syncState');
+  });
+
   it('does not depend on the order of keys', () => {
     const { design } = parseObject(fullDesign);
     const reversedDesign = Object.fromEntries(Object.entries(design).reverse());

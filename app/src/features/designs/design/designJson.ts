@@ -33,6 +33,7 @@ const storedDesignSchema = type({
   'batchList?': batchListSchema.or('null'),
   'exports?': designExportSchema.array(),
   'conflict?': conflictSchema.or('null'),
+  'syncState?': 'unknown',
 });
 
 /** `id` and `ownerId` come from the key that `json` is stored under, and override its own. */
@@ -47,16 +48,16 @@ export function parseDesign(json: string, { id, ownerId }: Pick<Design, 'id' | '
   if (stored instanceof type.errors) return { ok: false, cause: 'corrupt', name };
   if (!findTemplate(stored.templateId)) return { ok: false, cause: 'newer', name };
 
+  // Undeclared fields are kept, so that a save does not remove what another client wrote.
+  const { syncState, ...sharedFields } = stored;
   const design: Design = {
+    ...sharedFields,
     schemaVersion: DESIGN_SCHEMA_VERSION,
     id,
     ownerId,
-    name: stored.name,
-    templateId: stored.templateId,
     params: completeParams(stored.templateId, stored.params),
     batchList: stored.batchList ?? null,
     createdAt: stored.createdAt ?? stored.updatedAt,
-    updatedAt: stored.updatedAt,
     thumbnailKey: getThumbnailKey(ownerId, id),
     exports: stored.exports ?? [],
     conflict: stored.conflict ?? null,

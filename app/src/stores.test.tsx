@@ -1,6 +1,7 @@
 import deviceStorage from '../../test/fixtures/v1/deviceStorage.json';
 import { createTestContext } from '../../test/support/createTestContext';
 import { createTestServices } from '../../test/support/createTestServices';
+import { createDesignRef } from './features/designs/design/revision';
 
 /** The fixture is what the first release stores. Every later release must open it, so never regenerate it. */
 async function openVersion1Storage() {
@@ -36,7 +37,8 @@ describe('version 1 device storage', () => {
 
   test('keeps a draft linked to its saved design', async () => {
     const { stores, library } = await openVersion1Storage();
-    expect(library.getRefStatus(stores.editor.drafts.visibleDrafts[0].savedDesign.ref)).toBe('current');
+    const { ref } = stores.editor.drafts.visibleDrafts[0].savedDesign;
+    expect(createDesignRef(library.getDesign(ref.id))).toEqual(ref);
   });
 
   test('keeps each design with its sync state', async () => {

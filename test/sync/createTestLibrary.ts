@@ -56,6 +56,13 @@ export function saveText(library: DesignLibrary, designId: string, text: string)
   return library.saveDesign({ name: text, content: createContent(text), ref });
 }
 
+export const EXPORT_DATA = Uint8Array.of(1, 2, 3);
+
+export function queueExport({ library }, designId: string, data = EXPORT_DATA) {
+  const details = { format: 'stl', extension: 'stl', fileName: 'Desk sign.stl', triangles: 12 };
+  return library.exports.queueUpload({ ...details, designId, data });
+}
+
 /** "name: text" for each listed design, sorted. */
 export function listDesigns(library: DesignLibrary): string[] {
   return library.records.map(({ id, name }) => `${name}: ${library.getDesign(id)?.params.text}`).sort();

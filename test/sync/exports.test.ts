@@ -1,35 +1,34 @@
 import { ApiError } from '@label-designer/api/errors';
+import { getDesignKey } from '@label-designer/api/fileKeys';
 import { MAX_FILE_BYTES } from '@label-designer/api/files';
 import { describe, expect, it, vi } from 'vitest';
 import {
   createSyncedDevices,
   createTestLibrary,
+  EXPORT_DATA,
   listDesigns,
   listServerKeys,
+  queueExport,
   saveText,
   syncOnce,
+  USER_ID,
 } from './createTestLibrary';
-
-const DATA = Uint8Array.of(1, 2, 3);
-
-function queueExport({ library }, designId, data = DATA) {
-  const details = { format: 'stl', extension: 'stl', fileName: 'Desk sign.stl', triangles: 12 };
-  return library.exports.queueUpload({ ...details, designId, data });
-}
 
 describe('an export of a saved design', () => {
   it('waits while offline, also across a restart', async () => {
     const { phone, designId } = await createSyncedDevices();
     await queueExport(phone, designId);
     const { library } = createTestLibrary(phone.dependencies);
-    expect(library.exports.listJobs(designId)).toMatchObject([{ status: 'waiting', bytes: DATA.length }]);
+    expect(library.exports.listJobs(designId)).toMatchObject([
+      { status: 'waiting', bytes: EXPORT_DATA.length },
+    ]);
   });
 
   it('can be shared again before it is uploaded', async () => {
     const { phone, designId } = await createSyncedDevices();
     const { exports } = phone.library;
     expect(await exports.readFile(exports.getJob(designId, await queueExport(phone, designId)))).toEqual(
-      DATA,
+      EXPORT_DATA,
     );
   });
 
@@ -39,7 +38,7 @@ describe('an export of a saved design', () => {
     await syncOnce(phone);
     await syncOnce(tablet);
     const [job] = tablet.library.exports.listJobs(designId);
-    expect(await tablet.library.exports.readFile(job)).toEqual(DATA);
+    expect(await tablet.library.exports.readFile(job)).toEqual(EXPORT_DATA);
   });
 
   it('does not change updatedAt', async () => {
@@ -73,6 +72,15 @@ describe('an export of a saved design', () => {
     });
     await syncOnce(phone);
     expect(phone.library.exports.listJobs(designId)).toMatchObject([{ status: 'done' }]);
+  });
+
+  it('stays queued while its design is from a newer release', async () => {
+    const { phone, fileStore, designId } = await createSyncedDevices();
+    await queueExport(phone, designId);
+    const newerBody = new TextEncoder().encode('{"schemaVersion":2,"name":"Hologram"}');
+    await fileStore.putFile(USER_ID, getDesignKey(USER_ID, designId), newerBody);
+    await syncOnce(phone);
+    expect(phone.library.exports.listJobs(designId)).toMatchObject([{ status: 'waiting' }]);
   });
 
   it('fails with the cause if the account is full', async () => {

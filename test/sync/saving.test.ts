@@ -61,6 +61,15 @@ describe('a save', () => {
     expect(createTestLibrary(device.dependencies, 'second').library.records).toEqual([]);
   });
 
+  it('that changes nothing does not displace another device’s edit', async () => {
+    const { phone, tablet, designId } = await createSyncedDevices();
+    saveText(phone.library, designId, 'Edited');
+    saveText(tablet.library, designId, 'Desk sign');
+    await syncOnce(phone);
+    await syncOnce(tablet);
+    expect(listDesigns(tablet.library)).toEqual(['Desk sign: Edited']);
+  });
+
   it('stays pending if it is made during an upload', async () => {
     const { phone, fileStore, designId } = await createSyncedDevices();
     const putFile = fileStore.putFile.bind(fileStore);

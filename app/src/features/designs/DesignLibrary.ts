@@ -93,12 +93,6 @@ export class DesignLibrary {
     return this.repository.getDesign(id);
   }
 
-  getRefStatus(ref: DesignRef): 'current' | 'changed' | 'deleted' {
-    const design = ref.ownerId === this.userId ? this.getDesign(ref.id) : undefined;
-    if (!design) return 'deleted';
-    return computeContentHash(design) === ref.contentHash ? 'current' : 'changed';
-  }
-
   getSyncState(id: string): SyncState {
     if (!this.repository.getRecord(id)?.pendingOperation) return 'synced';
     if (this.sync.getError(id) !== null) return 'failed';
@@ -107,18 +101,23 @@ export class DesignLibrary {
 
   saveDesign({ name, content, ref }: SaveRequest): SaveResult {
     if (!ref) return this.addDesign(name, content);
-    const status = this.getRefStatus(ref);
-    const storedDesign = this.getDesign(ref.id);
-    if (status === 'deleted' || !storedDesign) {
+    const storedDesign = ref.ownerId === this.userId ? this.getDesign(ref.id) : undefined;
+    if (!storedDesign) {
       return addNotice(
         this.addDesign(name, content),
         'The original is gone, so this was saved as a new design',
       );
     }
 
+    const storedRef = createDesignRef(storedDesign);
+    // A new `updatedAt` on unchanged content would win a conflict against another device's edit.
+    if (computeContentHash(content) === storedRef.contentHash) {
+      void this.sync.requestSync();
+      return { ok: true, design: storedDesign, ref: storedRef, notice: null };
+    }
+
     const { templateId, params, batchList } = content;
-    const isConflict =
-      status === 'changed' && computeContentHash(content) !== computeContentHash(storedDesign);
+    const isConflict = ref.contentHash !== storedRef.contentHash;
     const result = this.updateDesign(ref.id, { templateId, params, batchList }, isConflict);
     const notice = `Saved. The version from your other device is kept as “${createCopyName(storedDesign.name)}”`;
     return isConflict ? addNotice(result, notice) : result;

@@ -1,5 +1,6 @@
 import { compareShallow, makeAutoObservable, reaction } from 'mobx';
 import type { SyncState } from '../designs/design/design';
+import { computeContentHash } from '../designs/design/revision';
 import type { DesignLibrary, SaveResult } from '../designs/DesignLibrary';
 import type { EditorDocument } from './EditorDocument';
 
@@ -66,7 +67,7 @@ export class SavedDesignLink {
       return;
     }
     document.setSavedDesign({ ref, name: design.name });
-    if (library.getRefStatus(ref) !== 'changed') return;
+    if (computeContentHash(design) === ref.contentHash) return;
     this.remoteChange = document.hasUnsavedChanges ? 'conflict' : 'updated';
     if (this.remoteChange === 'updated') document.loadDesign(design);
   }

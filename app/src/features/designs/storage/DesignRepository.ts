@@ -55,7 +55,7 @@ export class DesignRepository {
 
   /** Throws if the device's storage fails. */
   writeRecord(record: DesignRecord): void {
-    this.preserveStoredRecord(record.id);
+    this.preserveStoredRecord(record.id, record);
     this.keyValueStore.setString(this.keyPrefix + record.id, JSON.stringify(record));
     this.records.set(record.id, record);
     this.atom.reportChanged();
@@ -96,17 +96,19 @@ export class DesignRepository {
 
   /**
    * Keeps work that is in storage but not in memory, before it is overwritten: the text of a damaged
-   * record, or an unsynced edit that another browser tab has saved.
+   * record, or an unsynced edit that another browser tab has saved and that `replacement` does not hold.
    */
-  private preserveStoredRecord(id: string): void {
+  private preserveStoredRecord(id: string, replacement?: DesignRecord): void {
     const text = this.keyValueStore.getString(this.keyPrefix + id);
     if (text === undefined) return;
     const storedRecord = storedRecordSchema(text);
     if (storedRecord instanceof type.errors) {
       this.keyValueStore.setString(`${getUserPrefix(this.userId)}damagedDesigns/${id}`, text);
-    } else if (hasUnsyncedEdits(storedRecord) && storedRecord.body !== this.getRecord(id)?.body) {
-      const result = this.parseBody(storedRecord);
-      if (result.ok) this.writeConflictCopy(result.design, 'edited');
+      return;
     }
+    const isKnown = [this.getRecord(id)?.body, replacement?.body].includes(storedRecord.body);
+    if (isKnown || !hasUnsyncedEdits(storedRecord)) return;
+    const result = this.parseBody(storedRecord);
+    if (result.ok) this.writeConflictCopy(result.design, 'edited');
   }
 }

@@ -11,7 +11,7 @@ import {
   type RemoteDesign,
 } from '../storage/designRecord';
 import type { DesignRepository } from '../storage/DesignRepository';
-import { adoptRemoteDesign } from './reconcileDesign';
+import { adoptRemoteDesign, supersedes } from './reconcileDesign';
 import type { SyncContext } from './SyncContext';
 
 const DOWNLOAD_CONCURRENCY = 6;
@@ -67,12 +67,12 @@ function applyTombstone(repository: DesignRepository, record: DesignRecord, tomb
   repository.writeRecord({ ...record, pendingOperation: 'delete' });
 }
 
-/** A synced design with neither a file nor a tombstone means that the server was restored from a backup. */
+/** Queues a synced design that the server lacks, which means that it was restored from a backup. */
 function requeueLostDesign(repository: DesignRepository, id: string): void {
   const record = repository.getRecord(id);
   const design = repository.getDesign(id);
   if (!record || !design || record.pendingOperation) return;
-  // It counts as an edit, in case another device uploads a different version first.
+  // It counts as an edit, so that any other version on the server makes a conflict.
   repository.writeRecord({ ...applyEdit(record, design, design), baseEtag: null, notice: record.notice });
 }
 
@@ -81,7 +81,14 @@ function applyDownload(repository: DesignRepository, remote: RemoteDesign): void
   if (!record) {
     const isConflictCopy = remote.parseResult.ok && remote.parseResult.design.conflict !== null;
     repository.writeRecord({ ...createSyncedRecord(remote), notice: isConflictCopy ? 'conflictCopy' : null });
-  } else if (!record.pendingOperation) {
+    return;
+  }
+  if (record.pendingOperation) return;
+
+  const localDesign = repository.getDesign(remote.id);
+  if (localDesign && remote.parseResult.ok && supersedes(localDesign, remote.parseResult.design)) {
+    requeueLostDesign(repository, remote.id);
+  } else {
     adoptRemoteDesign(repository, record, remote);
   }
 }

@@ -37,13 +37,13 @@ export function reconcileDesign(
     return null;
   }
 
-  const isConflict = hasUnsyncedEdits(record) && !isSameWork(localDesign, remoteDesign);
-  if (isConflict && localDesign.updatedAt > remoteDesign.updatedAt) {
+  if (record.pendingOperation === 'put' && supersedes(localDesign, remoteDesign)) {
     repository.writeRecord(mergedRecord);
     return remoteDesign;
   }
 
-  if (isConflict) repository.writeConflictCopy(localDesign, 'edited');
+  if (hasUnsyncedEdits(record) && !isSameWork(localDesign, remoteDesign))
+    repository.writeConflictCopy(localDesign, 'edited');
   adoptRemoteDesign(repository, record, remote);
   return null;
 }
@@ -72,6 +72,14 @@ export function adoptRemoteDesign(
       repository.writeConflictCopy(local.design, 'unreadable');
   }
   repository.writeRecord(adoptedRecord);
+}
+
+/**
+ * Whether `local` wins a conflict with `remote`. Each version on the server is newer than the one that it
+ * replaces, so this holds for a synced `local` only if the server was restored from a backup.
+ */
+export function supersedes(local: Design, remote: Design): boolean {
+  return local.updatedAt > remote.updatedAt && !isSameWork(local, remote);
 }
 
 function isSameWork(first: Design, second: Design): boolean {

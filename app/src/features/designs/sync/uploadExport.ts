@@ -7,6 +7,7 @@ import type { SyncContext } from './SyncContext';
 /**
  * Uploads the file, then lists it in its design, then dequeues it. Each step can be repeated.
  * A design whose deletion is pending lists it too: the deletion either removes the file or is undone.
+ * The export of an unreadable design stays queued, since an update of the app may make it readable.
  */
 export async function uploadExport(
   { repository, files }: SyncContext,
@@ -14,7 +15,9 @@ export async function uploadExport(
   { designId, file }: QueuedExport,
 ): Promise<void> {
   const key = getExportKey(files.userId, file.id, file.extension);
-  const data = repository.getRecord(designId) ? await exportQueue.readData(file.id) : null;
+  const initialRecord = repository.getRecord(designId);
+  if (initialRecord && !repository.parseBody(initialRecord).ok) return;
+  const data = initialRecord ? await exportQueue.readData(file.id) : null;
   if (data) await files.putFile(key, data);
 
   const record = repository.getRecord(designId);

@@ -181,6 +181,33 @@ describe('a change of user', () => {
   });
 });
 
+describe('loadStoredUser', () => {
+  test('follows a sign-out in another browser tab', async () => {
+    const { store, services } = await createRestartedStore();
+    await new SessionStore(services).signOut();
+    store.loadStoredUser();
+
+    expect(store).toMatchObject({ user: null, expiry: null });
+  });
+
+  test('follows a sign-in in another browser tab', async () => {
+    const { store, services } = await createRestartedStore();
+    await seedSignedInUser(services, TEST_EMAILS.second);
+    store.loadStoredUser();
+
+    expect(store.user?.email).toBe(TEST_EMAILS.second);
+  });
+
+  test('keeps the expiry of a session that has ended', async () => {
+    const { store, userId, authClient } = await createRestartedStore();
+    authClient.revokeSessions();
+    await store.authorize(userId, returnToken).catch(() => undefined);
+    store.loadStoredUser();
+
+    expect(store.expiry).toMatchObject({ email: TEST_EMAILS.maker });
+  });
+});
+
 describe('sign-out', () => {
   test('ends the session on the server', async () => {
     const { store, session, authClient } = await createRestartedStore();

@@ -44,8 +44,6 @@ export class SessionStore {
   private currentSignIn: SignIn | null = null;
 
   constructor(private readonly dependencies: SessionDependencies) {
-    const storedUser = storedUserSchema(dependencies.keyValueStore.getString(USER_KEY));
-    if (!(storedUser instanceof type.errors)) this.currentSignIn = { user: storedUser };
     makeObservable<this, 'currentSignIn' | 'setState'>(this, {
       expiry: observableRef,
       currentSignIn: observableRef,
@@ -53,10 +51,18 @@ export class SessionStore {
       setState: action,
       dismissExpiry: action,
     });
+    this.loadStoredUser();
   }
 
   get user(): User | null {
     return this.currentSignIn?.user ?? null;
+  }
+
+  /** Switches to the user in storage, whom another browser tab may have signed in or out. */
+  loadStoredUser(): void {
+    const storedUser = storedUserSchema(this.dependencies.keyValueStore.getString(USER_KEY));
+    const user = storedUser instanceof type.errors ? null : storedUser;
+    if (user?.userId !== this.user?.userId) this.setState(user && { user }, null);
   }
 
   /** Rejects, and leaves the user a guest, if the session cannot be stored on the device. */

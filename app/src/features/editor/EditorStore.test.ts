@@ -108,6 +108,46 @@ describe('drafts', () => {
     expect(editor.drafts.hasWriteFailed).toBe(true);
     expect(listDraftTexts()).toEqual(['ANNA B']);
   });
+
+  it('repeats a failed write after another document has been opened', () => {
+    const { editor, keyValueStore } = createEditedEditor();
+    vi.spyOn(keyValueStore, 'setString').mockImplementationOnce(() => {
+      throw new Error('The disk is full');
+    });
+    editor.document.update({ text: 'ANNA B' });
+    editor.openTemplate('nameplate');
+    expect(createTestEditor({ keyValueStore }).listDraftTexts()).toEqual(['ANNA B']);
+  });
+});
+
+describe('one draft in two browser tabs', () => {
+  function openTwoTabs() {
+    const { editor: firstTab, keyValueStore } = createEditedEditor();
+    const { editor: secondTab } = createTestEditor({ keyValueStore });
+    secondTab.openDraft(secondTab.drafts.visibleDrafts[0]);
+    const listStoredTexts = () => createTestEditor({ keyValueStore }).listDraftTexts().sort();
+    return { firstTab, secondTab, listStoredTexts };
+  }
+
+  it('keeps what was typed in each', () => {
+    const { firstTab, secondTab, listStoredTexts } = openTwoTabs();
+    firstTab.document.update({ text: 'First tab' });
+    secondTab.document.update({ text: 'Second tab' });
+    expect(listStoredTexts()).toEqual(['First tab', 'Second tab']);
+  });
+
+  it('keeps what was typed in one when the other discards it', () => {
+    const { firstTab, secondTab, listStoredTexts } = openTwoTabs();
+    firstTab.document.update({ text: 'First tab' });
+    secondTab.discardDraft(secondTab.document.id);
+    expect(listStoredTexts()).toEqual(['First tab']);
+  });
+
+  it('stays one draft if only one tab changes it', () => {
+    const { firstTab, listStoredTexts } = openTwoTabs();
+    firstTab.document.update({ text: 'First tab' });
+    expect(listStoredTexts()).toEqual(['First tab']);
+  });
 });
 
 describe('accounts', () => {
@@ -143,6 +183,13 @@ describe('accounts', () => {
     signIn('second');
     expect(editor.document).toBeNull();
     expect(listDraftTexts()).toEqual([]);
+  });
+
+  it('clears a draft that another browser tab has stored', () => {
+    const { editor, keyValueStore } = createTestEditor({ userId: 'maker' });
+    createEditedEditor({ keyValueStore, userId: 'maker' });
+    editor.clear('maker');
+    expect(keyValueStore.listKeys()).toEqual([]);
   });
 
   it("clears one account's drafts and keeps another's", () => {

@@ -33,7 +33,7 @@ export class EditorStore {
   private readonly reactionDisposers: (() => void)[];
 
   constructor(private readonly dependencies: EditorDependencies) {
-    this.drafts = new DraftStore(dependencies.keyValueStore, () => this.userId);
+    this.drafts = new DraftStore({ ...dependencies, getUserId: () => this.userId });
     makeAutoObservable<this, 'dependencies' | 'reactionDisposers'>(this, {
       document: observableRef,
       link: observableRef,

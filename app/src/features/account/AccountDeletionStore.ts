@@ -1,7 +1,7 @@
 import { hasErrorCode } from '@label-designer/api/errors';
 import { getUserPrefix } from '@label-designer/api/fileKeys';
 import { type } from 'arktype';
-import { makeObservable, observable, observableRef, runInAction } from 'mobx';
+import { makeObservable, observable, observableRef, reaction, runInAction } from 'mobx';
 import type { BlobStore } from '../../services/BlobStore';
 import type { FileStore } from '../../services/FileStore';
 import type { KeyValueStore } from '../../services/KeyValueStore';
@@ -42,7 +42,14 @@ export class AccountDeletionStore {
 
   constructor(private readonly dependencies: DeletionDependencies) {
     makeObservable(this, { isDeleting: observableRef, error: observableRef, outcome: observableRef });
-    const { keyValueStore, designs } = dependencies;
+    const { keyValueStore, designs, session } = dependencies;
+    // One user's failure must not be shown to the next.
+    reaction(
+      () => session.user,
+      (user) => {
+        if (user) this.error = null;
+      },
+    );
     for (const key of keyValueStore.listKeys().filter((key) => key.startsWith(KEY_PREFIX))) {
       const deletion = storedDeletionSchema(keyValueStore.getString(key));
       if (deletion instanceof type.errors) continue;

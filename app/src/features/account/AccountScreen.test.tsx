@@ -98,6 +98,16 @@ describe('account deletion', () => {
     expect(screen.queryByText('Your account has been deleted')).toBeNull();
   });
 
+  test('that failed is not reported to the next user', async () => {
+    const { services, stores } = await openAccount();
+    jest.spyOn(services.fileStore, 'deleteFiles').mockRejectedValueOnce(TIMEOUT);
+    await deleteAccount();
+    await act(() => stores.session.signOut());
+    await signInAs(TEST_EMAILS.second);
+    await press('button', 'Delete my account and data');
+    expect(screen.queryByText('Deletion didn’t finish')).toBeNull();
+  });
+
   test('can be finished after a failure and a restart', async () => {
     const { services } = await openAccount();
     jest.spyOn(services.fileStore, 'deleteFiles').mockRejectedValueOnce(TIMEOUT);

@@ -4,7 +4,6 @@ import { toMillimetres } from '../geometry/grid';
 import { computeBounds, createFootprint, resolveFootprint, type Bounds } from '../geometry/region';
 import type { Extrusion } from '../mesh/extrusion';
 import type { Box } from '../mesh/mesh';
-import { meshExtrusions } from '../mesh/meshExtrusions';
 import { extrudeFoot } from '../plate/extrudePlate';
 import type { Foot, Plate } from '../plate/plate';
 import { getPlateRegions, type BodyRegions } from '../plate/plateRegions';
@@ -12,16 +11,21 @@ import { LEAN_ANGLE } from '../plate/stand';
 import type { Task } from '../task/task';
 import type { FontLibrary } from '../text/FontLibrary';
 import { extrudeLabel, type Label } from './extrudeLabel';
+import { meshPart } from './meshPart';
 import type { AssemblyPose, BuildResult, Model, Part, Piece } from './model';
 import { planDesign } from './planDesign';
 import { computeFootY, computePlateBounds } from './printBounds';
 
-function* meshParts(extrusions: Extrusion[], { colors }: DesignParams): Task<Part[]> {
+function* meshParts(
+  pieceName: Piece['name'],
+  extrusions: Extrusion[],
+  { colors }: DesignParams,
+): Task<Part[]> {
   const parts: Part[] = [];
   for (const name of PART_NAMES) {
     const partExtrusions = extrusions.filter(({ part }) => part === name);
     if (partExtrusions.length === 0) continue;
-    parts.push({ name, color: colors[name], mesh: yield* meshExtrusions(partExtrusions) });
+    parts.push({ name, color: colors[name], mesh: yield* meshPart(`${pieceName} ${name}`, partExtrusions) });
     yield;
   }
   return parts;
@@ -41,7 +45,7 @@ function* buildLabelPiece({ plate, extrusions }: Label, params: DesignParams): T
   return {
     name: 'label',
     extrusions,
-    parts: yield* meshParts(extrusions, params),
+    parts: yield* meshParts('label', extrusions, params),
     outline: createFootprint(brim ?? silhouette),
     assemblyPose: plate.foot && computeLeaningPose(plate, plate.foot),
   };
@@ -52,7 +56,7 @@ function* buildFootPiece(foot: Foot, regions: BodyRegions, y: number, params: De
   return {
     name: 'foot',
     extrusions,
-    parts: yield* meshParts(extrusions, params),
+    parts: yield* meshParts('foot', extrusions, params),
     outline: createFootprint(regions.brim ?? regions.silhouette, 0, y),
     assemblyPose: { rotationX: 0, translationMm: [0, -toMillimetres(y), 0] },
   };

@@ -69,7 +69,7 @@ export function* extrudeLabel(plan: DesignPlan): Task<Label> {
   const contentBlocks = content.blocks.map((block) => moveBounds(block, contentPosition));
   const extrusions = [
     ...plateExtrusions,
-    ...(params.shape === 'brick' ? extrudeBrickFeatures(params, contentBlocks) : []),
+    ...(params.shape === 'brick' ? extrudeBrickFeatures(plate, params, contentBlocks) : []),
     ...extrudeLetters(letters, params),
     ...extrudeCode(plan),
   ];

@@ -3,9 +3,9 @@ import type { DesignParams } from '../design/params';
 import { getBrickCavityDepthMm } from '../design/thickness';
 import { createCircle } from '../geometry/circle';
 import { toGridUnits } from '../geometry/grid';
-import { createFootprint, type Bounds, type Point } from '../geometry/region';
+import { createFootprint, type Bounds, type Point, type Region } from '../geometry/region';
 import { createPrism, type Extrusion } from '../mesh/extrusion';
-import type { Obstacle } from './plate';
+import type { Obstacle, Plate } from './plate';
 import { createCenteredBounds, createRectangle } from './polygons';
 
 const STUD_DIAMETER_MM = 4.8;
@@ -19,8 +19,33 @@ const SEGMENT_COUNT = 32;
 /** The least distance between a stud and the content. */
 const STUD_CLEARANCE = toGridUnits(0.8);
 
+interface BrickRegions {
+  stud: Region;
+  tube: Region;
+  cavity: Region;
+}
+
+const regionsByPlate = new WeakMap<Plate, BrickRegions>();
+
 function getStudRadiusMm({ fitOffsetMm }: DesignParams): number {
   return (STUD_DIAMETER_MM + fitOffsetMm) / 2;
+}
+
+function getBrickRegions(plate: Plate, params: DesignParams): BrickRegions {
+  let regions = regionsByPlate.get(plate);
+  if (!regions) {
+    const { widthMm, heightMm, fitOffsetMm } = params;
+    regions = {
+      stud: [createCircle(getStudRadiusMm(params), SEGMENT_COUNT)],
+      tube: [
+        createCircle((TUBE_OUTER_DIAMETER_MM + fitOffsetMm) / 2, SEGMENT_COUNT),
+        createCircle(STUD_DIAMETER_MM / 2, SEGMENT_COUNT).reverse(),
+      ],
+      cavity: [createRectangle(createCenteredBounds(widthMm - 2 * WALL_MM, heightMm - 2 * WALL_MM))],
+    };
+    regionsByPlate.set(plate, regions);
+  }
+  return regions;
 }
 
 /** Returns the points of a grid at the stud pitch, centred on the origin. */
@@ -43,11 +68,9 @@ function computeDistanceToBounds({ x, y }: Point, { minX, minY, maxX, maxY }: Bo
   return Math.hypot(Math.max(0, minX - x, x - maxX), Math.max(0, minY - y, y - maxY));
 }
 
-function extrudeStuds(params: DesignParams, contentBlocks: Bounds[]): Extrusion[] {
-  const radiusMm = getStudRadiusMm(params);
-  const stud = [createCircle(radiusMm, SEGMENT_COUNT)];
+function extrudeStuds({ stud }: BrickRegions, params: DesignParams, contentBlocks: Bounds[]): Extrusion[] {
   // Half the clearance, so that rounding cannot remove a stud that the content was fitted against.
-  const minDistance = toGridUnits(radiusMm) + STUD_CLEARANCE / 2;
+  const minDistance = toGridUnits(getStudRadiusMm(params)) + STUD_CLEARANCE / 2;
   const bottomZ = toGridUnits(params.baseThicknessMm);
   const topZ = bottomZ + toGridUnits(STUD_HEIGHT_MM);
   return listGridPoints(countStuds(params.widthMm), countStuds(params.heightMm))
@@ -55,14 +78,9 @@ function extrudeStuds(params: DesignParams, contentBlocks: Bounds[]): Extrusion[
     .map(({ x, y }) => createPrism('base', 'add', createFootprint(stud, x, y), bottomZ, topZ));
 }
 
-function extrudeUnderside(params: DesignParams): Extrusion[] {
-  const { widthMm, heightMm, fitOffsetMm } = params;
+function extrudeUnderside({ tube, cavity }: BrickRegions, params: DesignParams): Extrusion[] {
+  const { widthMm, heightMm } = params;
   const roofZ = toGridUnits(getBrickCavityDepthMm(params));
-  const cavity = [createRectangle(createCenteredBounds(widthMm - 2 * WALL_MM, heightMm - 2 * WALL_MM))];
-  const tube = [
-    createCircle((TUBE_OUTER_DIAMETER_MM + fitOffsetMm) / 2, SEGMENT_COUNT),
-    createCircle(STUD_DIAMETER_MM / 2, SEGMENT_COUNT).reverse(),
-  ];
   const tubes = listGridPoints(countStuds(widthMm) - 1, countStuds(heightMm) - 1).map(({ x, y }) =>
     createPrism('base', 'add', createFootprint(tube, x, y), 0, roofZ),
   );
@@ -70,6 +88,11 @@ function extrudeUnderside(params: DesignParams): Extrusion[] {
 }
 
 /** Returns a brick's hollow underside, and a stud wherever `contentBlocks` leave room. */
-export function extrudeBrickFeatures(params: DesignParams, contentBlocks: Bounds[]): Extrusion[] {
-  return [...extrudeUnderside(params), ...extrudeStuds(params, contentBlocks)];
+export function extrudeBrickFeatures(
+  plate: Plate,
+  params: DesignParams,
+  contentBlocks: Bounds[],
+): Extrusion[] {
+  const regions = getBrickRegions(plate, params);
+  return [...extrudeUnderside(regions, params), ...extrudeStuds(regions, params, contentBlocks)];
 }

@@ -92,6 +92,16 @@ describe('an export of a saved design', () => {
     expect(phone.library.exports.getJob(designId, jobId)).toMatchObject(expectedState);
   });
 
+  it('leaves no file on the device if it cannot be queued', async () => {
+    const { phone, designId } = await createSyncedDevices();
+    const initialPaths = phone.blobStore.listPaths();
+    vi.spyOn(phone.keyValueStore, 'setString').mockImplementation(() => {
+      throw new Error('No space left');
+    });
+    await expect(queueExport(phone, designId)).rejects.toThrow('storage is full');
+    expect(phone.blobStore.listPaths()).toEqual(initialPaths);
+  });
+
   it('is refused at once if the server would not take its size', async () => {
     const { phone, designId } = await createSyncedDevices();
     await expect(queueExport(phone, designId, new Uint8Array(MAX_FILE_BYTES + 1))).rejects.toThrow('32 MB');

@@ -40,11 +40,16 @@ export class ExportQueue {
     return [...this.entries.values()];
   }
 
-  /** Rejects if the device's storage fails. */
+  /** Rejects, and leaves no data behind, if the device's storage fails. */
   async addExport(entry: QueuedExport, data: Uint8Array): Promise<void> {
     const { id } = entry.file;
-    await this.blobStore.writeFile(`${this.prefix}${id}/data`, data);
-    this.keyValueStore.setString(this.prefix + id, JSON.stringify({ version: 1, ...entry }));
+    try {
+      await this.blobStore.writeFile(`${this.prefix}${id}/data`, data);
+      this.keyValueStore.setString(this.prefix + id, JSON.stringify({ version: 1, ...entry }));
+    } catch (error) {
+      await this.blobStore.removeDirectory(`${this.prefix}${id}/`);
+      throw error;
+    }
     runInAction(() => this.entries.set(id, entry));
   }
 

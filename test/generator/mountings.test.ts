@@ -33,6 +33,11 @@ describe('holes', () => {
     expect(result).toMatchObject({ errors: [{ field: 'holeDiameterMm' }] });
   });
 
+  test('a hole fits the lobe of a heart whose notch leaves no room in the middle', async () => {
+    const overrides = { shape: 'heart', mounting: 'keyring', widthMm: 30, heightMm: 25 } as const;
+    expect(await sliceOpenings(overrides)).toMatchObject([{ y: 5, width: 4 }]);
+  });
+
   test('four screws are in the corners', async () => {
     expect((await sliceOpenings({ screwCount: 4 })).map(({ x, y }) => [x, y])).toEqual([
       [-35, -7.5],

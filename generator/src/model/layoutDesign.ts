@@ -3,7 +3,6 @@ import type { Content } from '../content/content';
 import { doesContentFit, placeContent } from '../content/placeContent';
 import { snapBrickSize } from '../design/brick';
 import { LIMITS } from '../design/limits';
-import type { Shape } from '../design/options';
 import type { DesignParams } from '../design/params';
 import type { Point } from '../geometry/region';
 import { bisect } from '../content/bisect';
@@ -29,11 +28,8 @@ interface Fit {
 
 type Side = 'widthMm' | 'heightMm';
 
-/** The shapes without a straight top and bottom, whose full height is available only at one x. */
-export const CURVED_SHAPES: Shape[] = ['oval', 'heart'];
-
-/** The share of a curved shape's height that auto-width fills. All of it would need the greatest width. */
-const CURVED_HEIGHT_SHARE = 0.75;
+/** The share of an oval's height that auto-width fills. All of it would need the greatest width. */
+const OVAL_HEIGHT_SHARE = 0.75;
 
 /** Auto-width adds half a capital height, and at least this, so that the content does not look cramped. */
 const MIN_PADDING_MM = 3;
@@ -70,8 +66,8 @@ function* shrinkFit(fit: Fit, side: Side, minLengthMm: number): Task<Fit> {
 
 function* fitWidestDesign(params: DesignParams, fonts: FontLibrary): Task<Fit | null> {
   const widest = widenDesign(params);
-  if (params.autoWidth && CURVED_SHAPES.includes(params.shape)) {
-    const lowFit = yield* fitDesign({ ...widest, heightMm: CURVED_HEIGHT_SHARE * params.heightMm }, fonts);
+  if (params.autoWidth && params.shape === 'oval') {
+    const lowFit = yield* fitDesign({ ...widest, heightMm: OVAL_HEIGHT_SHARE * params.heightMm }, fonts);
     const fit = lowFit && resizeFit(lowFit, 'heightMm', params.heightMm);
     if (fit) return fit;
   }

@@ -1,12 +1,16 @@
 import type { DesignFix } from '../design/issue';
 import { formatLength, roundLength } from '../design/length';
 import { LIMITS } from '../design/limits';
+import type { Shape } from '../design/options';
 import type { DesignParams } from '../design/params';
 import { bisectWithTask } from '../content/bisect';
 import type { Task } from '../task/task';
-import { CURVED_SHAPES, resizeDesign, widenDesign } from './layoutDesign';
+import { resizeDesign, widenDesign } from './layoutDesign';
 
 const MAX_SIZE_MM = LIMITS.widthMm.max;
+
+/** Growing one side alone would distort these. */
+const CURVED_SHAPES: Shape[] = ['oval', 'heart'];
 
 type SizeTest = (widthMm: number, heightMm: number) => Task<boolean>;
 
@@ -18,7 +22,6 @@ function* findSize(params: DesignParams, isValid: SizeTest): Task<[number, numbe
   const findHeight = (fixedWidthMm: number, validHeightMm: number) =>
     bisectWithTask(validHeightMm, Math.ceil(heightMm), (height) => isValid(fixedWidthMm, height));
 
-  // Growing one side alone would distort a curved shape.
   const isCurved = CURVED_SHAPES.includes(params.shape);
   if (!isCurved && (yield* isValid(MAX_SIZE_MM, heightMm)))
     return [yield* findWidth(MAX_SIZE_MM, heightMm), heightMm];

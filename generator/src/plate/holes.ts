@@ -3,7 +3,7 @@ import { getCountersinkDepthMm, MAGNET_CLEARANCE_MM } from '../design/thickness'
 import { countCircleSegments, createCircle } from '../geometry/circle';
 import { toGridUnits } from '../geometry/grid';
 import { createFootprint, resolveFootprint, type Footprint, type Point } from '../geometry/region';
-import { findFreeSpan, findVerticalSpan } from './freeSpan';
+import { findFreeSpan, findVerticalSpan, type Span } from './freeSpan';
 import type { Outline } from './outlines';
 import type { Hole, Obstacle } from './plate';
 import { computeDistance, createCenteredBounds, createRectangle } from './polygons';
@@ -38,20 +38,34 @@ function createRoundExtent(radiusMm: number, params: DesignParams): Extent {
   return { halfWidth: 0, halfHeight: 0, clearance: toGridUnits(radiusMm + getEdgeDistanceMm(params)) - 1 };
 }
 
-/** Returns the x interval of the valid centres at height `y`. */
-function findCenterSpan({ contour }: Outline, y: number, { halfWidth, halfHeight, clearance }: Extent) {
-  const span = findFreeSpan(contour, 'inside', { minY: y - halfHeight, maxY: y + halfHeight }, clearance);
-  return span && { min: Math.ceil(span.min + halfWidth), max: Math.floor(span.max - halfWidth) };
+/** Returns the x interval of the valid centres on the line through `anchor`, if that has room. */
+function findCenterSpan(
+  { contour }: Outline,
+  anchor: Point,
+  { halfWidth, halfHeight, clearance }: Extent,
+): Span | null {
+  const band = { minY: anchor.y - halfHeight, maxY: anchor.y + halfHeight };
+  const freeSpan = findFreeSpan(contour, 'inside', band, clearance, anchor.x);
+  if (!freeSpan) return null;
+  const span = { min: Math.ceil(freeSpan.min + halfWidth), max: Math.floor(freeSpan.max - halfWidth) };
+  return span.min <= span.max ? span : null;
 }
 
 /** Returns the outermost valid centres on the shape's axis, if they are at least `minDistance` apart. */
 function findEndCenters(outline: Outline, extent: Extent, minDistance: number): [Point, Point] | null {
-  const span = findCenterSpan(outline, outline.axisY, extent);
-  if (!span || span.max - span.min < minDistance) return null;
-  const inset = Math.min(EXTRA_EDGE_DISTANCE, Math.floor((span.max - span.min - minDistance) / 2));
+  const { axisY: y, lobeX } = outline;
+  const [left, right] = [-lobeX, lobeX].map(
+    (x) => findCenterSpan(outline, { x, y }, extent) ?? findCenterSpan(outline, { x: 0, y }, extent),
+  );
+  if (!left || !right || right.max - left.min < minDistance) return null;
+  const inset = Math.min(
+    EXTRA_EDGE_DISTANCE,
+    Math.floor((right.max - left.min - minDistance) / 2),
+    Math.floor((left.max - left.min) / 2),
+  );
   return [
-    { x: span.min + inset, y: outline.axisY },
-    { x: span.max - inset, y: outline.axisY },
+    { x: left.min + inset, y },
+    { x: right.max - inset, y },
   ];
 }
 
@@ -133,7 +147,7 @@ export function layoutTieSlots(outline: Outline, params: DesignParams): Hole[] |
 export function layoutMagnetPocket(outline: Outline, params: DesignParams): Footprint | null {
   const radiusMm = (params.magnetDiameterMm + MAGNET_CLEARANCE_MM - params.fitOffsetMm) / 2;
   const extent = createRoundExtent(radiusMm, { ...params, border: false });
-  if (!findCenterSpan(outline, outline.centerY, extent)) return null;
+  if (!findCenterSpan(outline, { x: 0, y: outline.centerY }, extent)) return null;
   return createFootprint([createCircle(radiusMm)], 0, outline.centerY);
 }
 

@@ -20,6 +20,8 @@ export interface Outline {
   centerY: number;
   /** The y at which the shape is widest, where holes at its ends go. */
   axisY: number;
+  /** The distance from x = 0 at which each half has the most room on that axis: a heart's is in its lobe. */
+  lobeX: number;
 }
 
 type OutlineParams = Pick<DesignParams, 'shape' | 'widthMm' | 'heightMm' | 'cornerRadiusMm'>;
@@ -33,6 +35,9 @@ const HEART_CURVES = [
   [[0.5, 0.2], [0.5, 0.38], [0.385, 0.5], [0.245, 0.5]],
   [[0.245, 0.5], [0.14, 0.5], [0.05, 0.44], [0, 0.34]],
 ];
+
+/** A fraction of the width. */
+const HEART_LOBE_X = 0.22;
 
 /** Fractions of the height. */
 const HEART_CENTER_Y = 0.07;
@@ -137,5 +142,6 @@ export function createOutline(params: OutlineParams): Outline {
     contour: createContour(params),
     centerY: isHeart ? toGridUnits(HEART_CENTER_Y * params.heightMm) : 0,
     axisY: isHeart ? toGridUnits(HEART_AXIS_Y * params.heightMm) : 0,
+    lobeX: isHeart ? toGridUnits(HEART_LOBE_X * params.widthMm) : 0,
   };
 }

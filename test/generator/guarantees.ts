@@ -22,6 +22,19 @@ function expectVolume(actual: number, expected: number, tolerance: number, subje
   );
 }
 
+/** Counts the connected components of `mesh` by union-find. */
+function countComponents({ positions, indices }: Mesh): number {
+  const parents = Uint32Array.from({ length: positions.length / 3 }, (_, vertex) => vertex);
+  const findRoot = (vertex: number) => {
+    while (parents[vertex] !== vertex) vertex = parents[vertex] = parents[parents[vertex]];
+    return vertex;
+  };
+  indices.forEach((vertex, corner) => {
+    parents[findRoot(vertex)] = findRoot(indices[corner - (corner % 3)]);
+  });
+  return parents.filter((parent, vertex) => parent === vertex).length;
+}
+
 function expectClosedPiece(piece: Piece): void {
   const fusedMesh = meshFusedSolid(piece);
   const fusedVolume = computeVolume(fusedMesh);
@@ -33,12 +46,7 @@ function expectClosedPiece(piece: Piece): void {
   for (const { name, mesh } of piece.parts) {
     expect(runTask(checkMesh(mesh)), `defect of the ${name} part`).toBeNull();
   }
-
-  withManifold((scope) => {
-    const components = scope.importMesh(fusedMesh).decompose();
-    components.forEach((component) => scope.track(component));
-    expect(components.length, `components of the ${piece.name}`).toBe(1);
-  });
+  expect(countComponents(fusedMesh), `components of the ${piece.name}`).toBe(1);
 }
 
 function expectReferenceVolumes(piece: Piece): void {
@@ -71,11 +79,11 @@ function expectSupportedLetters({ pieces: [label], letters, params }: Model): vo
 /** Asserts that each piece is one closed solid on the bed, and that its parts are closed and add up to it. */
 export function expectClosedSolids(model: Model): void {
   model.pieces.forEach(expectClosedPiece);
-  expectSupportedLetters(model);
 }
 
-/** Also asserts that manifold-3d's 3D booleans, which are slow, give the same volumes and no overlap. */
+/** Also asserts that manifold-3d's 3D booleans, which are slow, give the same volumes, no overlap and no overhang. */
 export function expectGuarantees(model: Model): void {
   expectClosedSolids(model);
   model.pieces.forEach(expectReferenceVolumes);
+  expectSupportedLetters(model);
 }

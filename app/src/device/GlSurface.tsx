@@ -1,7 +1,7 @@
 import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { WebGLRenderer } from 'three';
+import { WebGLRenderer, type Camera, type Scene } from 'three';
 import type { RenderSurfaceProps, SceneRenderer } from '../services/RenderSurface';
 
 /** expo-gl has no multisampling on Android, so the view is drawn larger there and scaled down. */
@@ -48,27 +48,32 @@ function FixedSizeGlView({ size, onRendererCreate }: RenderSurfaceProps & Pick<S
   const contextRef = useRef<{ gl: ExpoWebGLRenderingContext; renderer: WebGLRenderer }>(null);
   const [failure, setFailure] = useState<Error | null>(null);
 
-  useLayoutEffect(
-    () => () => {
-      contextRef.current?.renderer.dispose();
-      contextRef.current = null;
-    },
-    [],
-  );
-
-  function reportRenderer() {
-    if (!contextRef.current) return;
-    onRendererCreate({
-      size,
-      render(scene, camera) {
-        // The context is gone if this view was replaced and its successor has not reported yet.
-        contextRef.current?.renderer.render(scene, camera);
-        contextRef.current?.gl.endFrameEXP();
-      },
-    });
+  function disposeRenderer() {
+    contextRef.current?.renderer.dispose();
+    contextRef.current = null;
   }
 
+  useLayoutEffect(() => disposeRenderer, []);
+
+  function renderFrame(scene: Scene, camera: Camera) {
+    // The context is gone if this view was replaced and its successor has not reported yet.
+    if (!contextRef.current) return;
+    try {
+      contextRef.current.renderer.render(scene, camera);
+      contextRef.current.gl.endFrameEXP();
+    } catch (cause) {
+      // Frames are drawn outside React, where an uncaught error ends a release build.
+      setFailure(new Error('WebGLRenderer could not draw the scene', { cause }));
+    }
+  }
+
+  function reportRenderer() {
+    if (contextRef.current) onRendererCreate({ size, render: renderFrame });
+  }
+
+  /** Android calls this again with a new context when the view returns from under another screen. */
   function handleContextCreate(gl: ExpoWebGLRenderingContext) {
+    disposeRenderer();
     try {
       contextRef.current = { gl, renderer: createWebGlRenderer(gl) };
     } catch (cause) {

@@ -7,7 +7,10 @@ export const deviceFilePicker: FilePicker = {
     // Any type can be chosen: Android's providers report CSV under several MIME types, or none.
     const result = await getDocumentAsync({ copyToCacheDirectory: true });
     if (result.canceled) return null;
-    const file = new File(result.assets[0].uri);
-    return { sizeBytes: file.size, readBytes: () => file.bytes() };
+    const cachedCopy = new File(result.assets[0].uri);
+    return {
+      sizeBytes: cachedCopy.size,
+      readBytes: () => cachedCopy.bytes().finally(() => cachedCopy.delete()),
+    };
   },
 };

@@ -1,6 +1,7 @@
 export interface PickedFile {
   /** Known before the file is read, so that a large one can be refused at once. */
   sizeBytes: number;
+  /** Can be called only once. */
   readBytes(): Promise<Uint8Array>;
 }
 

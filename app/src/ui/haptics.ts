@@ -1,13 +1,30 @@
-import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  NotificationFeedbackType,
+  notificationAsync,
+  performAndroidHapticsAsync,
+  selectionAsync,
+} from 'expo-haptics';
+import { Platform } from 'react-native';
 
-const HAPTICS = {
+type HapticKind = 'selection' | 'success' | 'error';
+
+const IOS_HAPTICS: Record<HapticKind, () => Promise<void>> = {
   selection: () => selectionAsync(),
   success: () => notificationAsync(NotificationFeedbackType.Success),
-  warning: () => notificationAsync(NotificationFeedbackType.Warning),
   error: () => notificationAsync(NotificationFeedbackType.Error),
 };
 
-export function playHaptic(kind: keyof typeof HAPTICS): void {
-  // A device without a vibration motor rejects the call, which must not fail the user's action.
-  HAPTICS[kind]().catch(() => undefined);
+/** Unlike the calls above on Android, these obey the system's touch feedback setting and need no permission. */
+const ANDROID_HAPTICS: Record<HapticKind, AndroidHaptics> = {
+  selection: AndroidHaptics.Clock_Tick,
+  success: AndroidHaptics.Confirm,
+  error: AndroidHaptics.Reject,
+};
+
+export function playHaptic(kind: HapticKind): void {
+  const playback =
+    Platform.OS === 'android' ? performAndroidHapticsAsync(ANDROID_HAPTICS[kind]) : IOS_HAPTICS[kind]();
+  // A device that lacks the effect rejects the call, which must not fail the user's action.
+  playback.catch(() => undefined);
 }

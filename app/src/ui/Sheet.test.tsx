@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { renderComponent } from '../../../test/support/renderComponent';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -24,6 +26,13 @@ function ScreenWithSheet({ isDismissible = true }) {
 
 const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 const queryTitle = () => screen.queryByRole('heading', { name: 'Rename' });
+
+function emitKeyboardEvent(name: string, event: { height: number }) {
+  const [, listener] = jest
+    .mocked(KeyboardEvents.addListener)
+    .mock.calls.findLast((call) => call[0] === name);
+  act(() => listener(event));
+}
 
 function openSheet(isDismissible = true) {
   renderComponent(<ScreenWithSheet isDismissible={isDismissible} />);
@@ -61,4 +70,16 @@ test('a sheet that is not dismissible ignores the escape gesture', () => {
   openSheet(false);
   fireEvent(queryTitle(), 'accessibilityEscape');
   expect(queryTitle()).toBeVisible();
+});
+
+test('a sheet that the keyboard shortens scrolls to its focused field', () => {
+  openSheet();
+  const target = { measureLayout: (_parent, onSuccess) => onSuccess(0, 300, 350, 48) };
+  // `fireEvent` stops at the first handler, so the event starts beside the input, which has its own.
+  fireEvent(screen.getByText('Name', { includeHiddenElements: true }), 'focus', { target });
+
+  emitKeyboardEvent('keyboardWillShow', { height: 336 });
+  fireEvent(screen.UNSAFE_getByType(ScrollView), 'layout', { nativeEvent: { layout: { height: 200 } } });
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 268, animated: false });
 });

@@ -11,7 +11,6 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
@@ -19,6 +18,8 @@ import { Text } from './Text';
 import { createThemedStyles, MAX_CONTENT_WIDTH, RADIUS, SPACING } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 import { useBackButton } from './useBackButton';
+import { useFocusedInputScrolling } from './useFocusedInputScrolling';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 export interface SheetProps {
   isOpen: boolean;
@@ -67,7 +68,10 @@ export function SheetPanel({
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
+  const { scrollViewRef, scrollViewProps, contentRef, contentProps } = useFocusedInputScrolling(
+    keyboardHeight > 0,
+  );
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: (animatedIndex.get() + 1) * SCRIM_OPACITY }));
 
@@ -154,15 +158,22 @@ export function SheetPanel({
               )}
             </View>
             <ScrollView
+              ref={scrollViewRef}
+              {...scrollViewProps}
               alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
               style={styles.scrollArea}
-              contentContainerStyle={[styles.content, { paddingBottom: footer ? SPACING.sm : SPACING.lg }]}
             >
-              {children}
+              <View
+                ref={contentRef}
+                {...contentProps}
+                style={[styles.content, { paddingBottom: footer ? SPACING.sm : SPACING.lg }]}
+              >
+                {children}
+              </View>
             </ScrollView>
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>
+          <View style={[styles.gapFiller, { height: windowSize.height }]} />
         </BottomSheetView>
       </BottomSheet>
     </View>
@@ -174,6 +185,8 @@ const PANEL_PADDING = 20;
 const useStyles = createThemedStyles(({ colors }) => ({
   scrim: { backgroundColor: colors.scrim },
   panel: { borderTopLeftRadius: 28, borderTopRightRadius: 28, backgroundColor: colors.surface },
+  // A panel shrinks at once but slides down afterwards, which would open a gap under it.
+  gapFiller: { position: 'absolute', top: '100%', left: 0, right: 0, backgroundColor: colors.surface },
   handle: {
     width: 36,
     height: 4,
@@ -199,8 +212,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   footer: {
     gap: SPACING.sm,
-    paddingTop: SPACING.sm,
+    paddingTop: SPACING.md,
     paddingHorizontal: PANEL_PADDING,
-    paddingBottom: SPACING.lg,
+    paddingBottom: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
   },
 }));

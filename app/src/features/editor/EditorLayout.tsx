@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
 import { useIsWideLayout } from '../../ui/useIsWideLayout';
+import { useKeyboardHeight } from '../../ui/useKeyboardHeight';
 import { computeStageLayout } from './computeStageLayout';
 import { useEditor } from './EditorContext';
 import { ActionBar } from './panel/ActionBar';
@@ -15,7 +16,6 @@ import { EditorHeader, HEADER_HEIGHT } from './stage/EditorHeader';
 import { EditorViewport } from './stage/EditorViewport';
 import { CHIPS_HEIGHT, StageChips } from './stage/StageChips';
 import { StageMessages } from './stage/StageMessages';
-import { useKeyboardHeight } from './useKeyboardHeight';
 
 const WIDE_PANEL_WIDTH = 420;
 /** The viewport continues behind the panel's rounded corners. */

@@ -1,7 +1,10 @@
 import { createContext, type ReactNode, useCallback, useContext, useEffect, useRef } from 'react';
 import { type HostInstance, ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../ui/theme';
-import { computeScrollOffset } from './computeScrollOffset';
+import { useFocusedInputScrolling } from '../../../ui/useFocusedInputScrolling';
+
+/** A scroll offset below this height would cut through the first section's title. */
+const SECTION_HEADER_HEIGHT = 44;
 
 type ScrollIntoView = (element: HostInstance) => void;
 
@@ -24,50 +27,23 @@ interface PanelScrollViewProps {
   children: ReactNode;
 }
 
-/**
- * Keeps the focused field near the top, so that its errors show under it. The keyboard resizes this
- * view at both ends, which `KeyboardAwareScrollView` cannot follow: it measures the field only once.
- */
 export function PanelScrollView({ isKeyboardVisible, children }: PanelScrollViewProps) {
-  const scrollView = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  const frameHeight = useRef(0);
-  const focusedInput = useRef<HostInstance | null>(null);
+  const { scrollViewRef, scrollViewProps, contentRef, contentProps } = useFocusedInputScrolling(
+    isKeyboardVisible,
+    SECTION_HEADER_HEIGHT,
+  );
 
-  const scrollIntoView = useCallback<ScrollIntoView>((element) => {
-    if (!content.current) return;
-    element.measureLayout(content.current, (_x, y) => scrollView.current?.scrollTo({ y }));
-  }, []);
-
-  function revealFocusedInput(animated: boolean) {
-    if (!isKeyboardVisible || !content.current) return;
-    focusedInput.current?.measureLayout(content.current, (_x, y, _width, height) =>
-      scrollView.current?.scrollTo({ y: computeScrollOffset({ y, height }, frameHeight.current), animated }),
-    );
-  }
+  const scrollIntoView = useCallback<ScrollIntoView>(
+    (element) => {
+      if (!contentRef.current) return;
+      element.measureLayout(contentRef.current, (_x, y) => scrollViewRef.current?.scrollTo({ y }));
+    },
+    [contentRef, scrollViewRef],
+  );
 
   return (
-    <ScrollView
-      ref={scrollView}
-      keyboardShouldPersistTaps="handled"
-      onLayout={({ nativeEvent }) => {
-        frameHeight.current = nativeEvent.layout.height;
-        revealFocusedInput(false);
-      }}
-      onContentSizeChange={() => revealFocusedInput(true)}
-    >
-      <View
-        ref={content}
-        collapsable={false}
-        onFocus={({ target }) => {
-          focusedInput.current = target;
-          revealFocusedInput(true);
-        }}
-        onBlur={({ target }) => {
-          if (focusedInput.current === target) focusedInput.current = null;
-        }}
-        style={styles.content}
-      >
+    <ScrollView ref={scrollViewRef} {...scrollViewProps}>
+      <View ref={contentRef} {...contentProps} style={styles.content}>
         <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
       </View>
     </ScrollView>

@@ -169,3 +169,12 @@ describe('QR size', () => {
     expect((await buildParams(applyEdit(params, patch))).ok).toBe(true);
   });
 });
+
+test('auto-width leaves the letters on a heart as large as a fixed width does', async () => {
+  const heart = { text: 'Jo', shape: 'heart', heightMm: 30 } as const;
+  const fixedModel = await buildValidModel('keychain', { ...heart, autoWidth: false, widthMm: 40 });
+
+  const model = await buildValidModel('keychain', heart);
+
+  expect(model.params.fontSizeMm).toBeGreaterThanOrEqual(fixedModel.params.fontSizeMm);
+});

@@ -36,7 +36,7 @@ export class ManifoldScope {
       .map((contour) =>
         contour.map(({ x, y }): [number, number] => [x / GRID_UNITS_PER_MM, y / GRID_UNITS_PER_MM]),
       );
-    return this.track(new wasm.CrossSection(polygons, 'NonZero'));
+    return this.track(new wasm.CrossSection(polygons));
   }
 
   /** Builds one part's `extrusions` with 3D booleans, in their order: one boolean for each run of one operation. */

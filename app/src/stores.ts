@@ -2,6 +2,8 @@ import { AccountDeletionStore } from './features/account/AccountDeletionStore';
 import { SessionStore } from './features/auth/SessionStore';
 import { DesignsStore } from './features/designs/DesignsStore';
 import { renderDesignThumbnail } from './features/designs/thumbnails/renderDesignThumbnail';
+import type { ThumbnailRenderer } from './features/designs/thumbnails/ThumbnailStore';
+import { DraftThumbnailStore } from './features/editor/DraftThumbnailStore';
 import { EditorStore } from './features/editor/EditorStore';
 import { createGeneratorClient } from './features/editor/GeneratorClient';
 import { ExportSettingsStore } from './features/export/ExportSettingsStore';
@@ -17,10 +19,11 @@ export function createStores(services: Services) {
   const printer = new PrinterStore(services.keyValueStore);
   const session = new SessionStore(services);
   const exportSettings = new ExportSettingsStore();
+  const renderThumbnail: ThumbnailRenderer = (params) => renderDesignThumbnail(params, fonts);
   const designs = new DesignsStore({
     ...services,
     session,
-    renderThumbnail: (params) => renderDesignThumbnail(params, fonts),
+    renderThumbnail,
     getTime: () => Date.now(),
   });
   const editor = new EditorStore({
@@ -30,6 +33,7 @@ export function createStores(services: Services) {
     designs,
     printer,
   });
+  const draftThumbnails = new DraftThumbnailStore(editor.drafts, services.blobStore, renderThumbnail);
   const accountDeletion = new AccountDeletionStore({
     ...services,
     session,
@@ -40,7 +44,17 @@ export function createStores(services: Services) {
       services.fileDelivery.clearCache();
     },
   });
-  return { designs, editor, accountDeletion, network, fonts, printer, session, exportSettings };
+  return {
+    designs,
+    editor,
+    draftThumbnails,
+    accountDeletion,
+    network,
+    fonts,
+    printer,
+    session,
+    exportSettings,
+  };
 }
 
 export type Stores = ReturnType<typeof createStores>;

@@ -9,9 +9,8 @@ import { Text } from '../../ui/Text';
 import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
 import { useToast } from '../../ui/Toast';
 import { Touchable } from '../../ui/Touchable';
-import { getTemplateThumbnail } from '../gallery/templateThumbnails';
-import { Thumbnail } from '../thumbnail/Thumbnail';
 import type { Draft } from './draft';
+import { DraftThumbnail } from './DraftThumbnail';
 
 const MAX_CARD_WIDTH = 420;
 /** How much of the next card shows, as a sign that the strip scrolls. */
@@ -41,8 +40,7 @@ const DraftCard = observer(function DraftCard({ draft, width }: { draft: Draft; 
   const { editor } = useStores();
   const showToast = useToast();
   const { templateId, params } = draft.content;
-  const template = findTemplate(templateId);
-  const name = draft.savedDesign?.name ?? template?.name;
+  const name = draft.savedDesign?.name ?? findTemplate(templateId)?.name;
   const title = params.text.trim().replace(/\s+/g, ' ') || 'No text yet';
 
   function continueDraft() {
@@ -61,11 +59,7 @@ const DraftCard = observer(function DraftCard({ draft, width }: { draft: Draft; 
   return (
     <View style={[styles.card, { width }]}>
       <Touchable aria-label={`Continue draft: ${title}`} onPress={continueDraft} style={styles.body}>
-        <Thumbnail
-          source={template ? getTemplateThumbnail(templateId) : null}
-          baseColor={(template?.defaults ?? params).colors.base}
-          style={styles.thumbnail}
-        />
+        <DraftThumbnail draft={draft} style={styles.thumbnail} />
         <View style={styles.texts}>
           <Text variant="tag" color="accent">
             Continue your draft

@@ -1,5 +1,6 @@
 import type { Model } from '@label-designer/generator/model/model';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { getTileTint } from './getTileTint';
 import { Thumbnail } from './Thumbnail';
 import { useModelThumbnail } from './useModelThumbnail';
 
@@ -16,7 +17,7 @@ export function ModelThumbnail({ model, hasBackground = true, style }: ModelThum
   return (
     <Thumbnail
       source={source}
-      baseColor={hasBackground ? model.params.colors.base : undefined}
+      tint={hasBackground ? getTileTint(model.params.colors) : undefined}
       style={style}
     />
   );

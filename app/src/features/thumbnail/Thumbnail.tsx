@@ -2,31 +2,26 @@ import { Image, type ImageSource } from 'expo-image';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, useTheme } from '../../ui/theme';
 
+/** `null` shows the empty tile. */
+export type ThumbnailSource = ImageSource | number | null;
+
 interface ThumbnailProps {
-  /** `null` shows the empty tile. */
-  source: ImageSource | number | null;
-  /** The model's base colour as `#RRGGBB`, a wash of which is the tile's colour. */
-  baseColor?: string;
-  /** A pale tile colour as `#RRGGBB`, instead of the wash of `baseColor`. */
+  source: ThumbnailSource;
+  /** The tile's pale colour as `#RRGGBB`. Without it the tile is transparent. */
   tint?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-/** Alpha suffixes of `#RRGGBBAA` colours. */
-const WASH_ALPHA = '21';
+/** The alpha suffix of a `#RRGGBBAA` colour. */
 const DARK_TINT_ALPHA = '1F';
 
 /** A transparent picture of a model on a tinted tile. It is decorative, so screen readers skip it. */
-export function Thumbnail({ source, baseColor, tint, style }: ThumbnailProps) {
+export function Thumbnail({ source, tint, style }: ThumbnailProps) {
   const { colors, isDark } = useTheme();
   const themedTint = tint && isDark ? tint + DARK_TINT_ALPHA : tint;
-  const washColor = themedTint ?? (baseColor && baseColor + WASH_ALPHA);
   return (
-    <View
-      aria-hidden
-      style={[styles.tile, washColor !== undefined && { backgroundColor: colors.field }, style]}
-    >
-      <View style={[StyleSheet.absoluteFill, { backgroundColor: washColor }]}>
+    <View aria-hidden style={[styles.tile, tint !== undefined && { backgroundColor: colors.field }, style]}>
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: themedTint }]}>
         <Image source={source} alt="" contentFit="contain" style={styles.picture} />
       </View>
     </View>

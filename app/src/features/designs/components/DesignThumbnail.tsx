@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useStores } from '../../../AppContext';
+import { getTileTint } from '../../thumbnail/getTileTint';
 import { Thumbnail } from '../../thumbnail/Thumbnail';
 import { toPngSource } from '../../thumbnail/toPngSource';
 import type { Design } from '../design/design';
@@ -26,5 +27,5 @@ export const DesignThumbnail = observer(function DesignThumbnail({ design, style
   }, [library, design]);
 
   const source = useMemo(() => png && toPngSource(png), [png]);
-  return <Thumbnail source={source} baseColor={design.params.colors.base} style={style} />;
+  return <Thumbnail source={source} tint={getTileTint(design.params.colors)} style={style} />;
 });

@@ -48,3 +48,23 @@ it('checks again for another printer', async () => {
   await vi.advanceTimersByTimeAsync(CHECK_DELAY_MS);
   expect(checkModel.mock.lastCall[1]).toEqual({ nozzleMm: 0.6 });
 });
+
+async function createFailedCheck() {
+  const checkedPreview = await createCheckedPreview();
+  vi.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  checkedPreview.checkModel.mockRejectedValueOnce(new Error('The font cannot be read'));
+  checkedPreview.setState({ model: { name: 'second' } });
+  await vi.advanceTimersByTimeAsync(CHECK_DELAY_MS);
+  return checkedPreview.printCheck;
+}
+
+it('reports a check that throws', async () => {
+  expect(await createFailedCheck()).toMatchObject({ hasFailed: true, warnings: null });
+});
+
+it('checks again on a retry', async () => {
+  const printCheck = await createFailedCheck();
+  printCheck.retry();
+  await vi.advanceTimersByTimeAsync(CHECK_DELAY_MS);
+  expect(printCheck).toMatchObject({ ...CHECK, hasFailed: false });
+});

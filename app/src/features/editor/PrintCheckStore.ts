@@ -10,21 +10,26 @@ export const CHECK_DELAY_MS = 100;
 
 export type CheckFunction = (model: Model, printer: Printer, signal: AbortSignal) => Promise<PrintCheck>;
 
+type ModelCheck = PrintCheck & { model: Model };
+
 /** Checks each previewed model against the printer. An edit cancels the check, so no build waits for it. */
 export class PrintCheckStore {
-  private lastCheck: (PrintCheck & { model: Model }) | null = null;
+  /** Whether the last check threw, as when a font file cannot be read. */
+  hasFailed = false;
+  private lastCheck: ModelCheck | null = null;
   private controller?: AbortController;
   private delayTimer?: ReturnType<typeof setTimeout>;
   private readonly stopObserving: () => void;
 
   constructor(
     private readonly preview: Pick<PreviewStore, 'model' | 'isPending'>,
-    getPrinter: () => Printer,
+    private readonly getPrinter: () => Printer,
     private readonly checkModel: CheckFunction,
   ) {
-    makeAutoObservable<this, 'lastCheck' | 'preview' | 'controller' | 'delayTimer'>(this, {
+    makeAutoObservable<this, 'lastCheck' | 'preview' | 'getPrinter' | 'controller' | 'delayTimer'>(this, {
       lastCheck: observableRef,
       preview: false,
+      getPrinter: false,
       controller: false,
       delayTimer: false,
     });
@@ -44,6 +49,11 @@ export class PrintCheckStore {
     return this.lastCheck?.model === this.preview.model ? this.lastCheck?.marks : undefined;
   }
 
+  retry(): void {
+    this.hasFailed = false;
+    this.scheduleCheck(this.preview.model, this.getPrinter());
+  }
+
   dispose(): void {
     this.stopObserving();
     this.cancelCheck();
@@ -59,11 +69,9 @@ export class PrintCheckStore {
     const { signal } = this.controller;
     try {
       const check = await this.checkModel(model, printer, signal);
-      if (!signal.aborted) this.setLastCheck({ ...check, model });
+      if (!signal.aborted) this.completeCheck({ ...check, model });
     } catch (error) {
-      if (signal.aborted) return;
-      console.error('The print check failed', error);
-      this.setLastCheck(null);
+      if (!signal.aborted) this.failCheck(error);
     }
   }
 
@@ -72,7 +80,14 @@ export class PrintCheckStore {
     this.controller?.abort();
   }
 
-  private setLastCheck(check: (PrintCheck & { model: Model }) | null): void {
+  private completeCheck(check: ModelCheck): void {
     this.lastCheck = check;
+    this.hasFailed = false;
+  }
+
+  private failCheck(error: unknown): void {
+    console.error('The print check failed', error);
+    this.lastCheck = null;
+    this.hasFailed = true;
   }
 }

@@ -40,6 +40,13 @@ export const IssueList = observer(function IssueList({ document, view, onClose }
   return (
     <View style={styles.list}>
       {preview.hasFailed && <BuildFailureNotice preview={preview} />}
+      {kind === 'unchecked' && (
+        <Notice
+          kind="warning"
+          title="The print check didn’t finish"
+          action={{ label: 'Try again', onPress: () => printCheck.retry() }}
+        />
+      )}
       {kind === 'ready' && (
         <Notice
           kind="success"

@@ -14,6 +14,7 @@ import { getPrintStatus } from './printStatus';
 
 const APPEARANCES = {
   checking: { icon: CircleDashed, tone: 'neutral', subtitle: undefined },
+  unchecked: { icon: TriangleAlert, tone: 'amber', subtitle: 'You can still export it as it is.' },
   ready: { icon: CircleCheck, tone: 'green', subtitle: undefined },
   warning: { icon: TriangleAlert, tone: 'amber', subtitle: 'You can still export it as it is.' },
   error: { icon: CircleAlert, tone: 'red', subtitle: 'You can export once this is fixed.' },

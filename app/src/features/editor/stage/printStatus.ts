@@ -1,19 +1,17 @@
+import { formatCount } from '../../../ui/formatCount';
 import type { EditorDocument } from '../EditorDocument';
 
 export interface PrintStatus {
-  kind: 'checking' | 'ready' | 'warning' | 'error';
+  kind: 'checking' | 'unchecked' | 'ready' | 'warning' | 'error';
   label: string;
-}
-
-function countThings(count: number): string {
-  return count === 1 ? '1 thing' : `${count} things`;
 }
 
 export function getPrintStatus({ preview, printCheck }: EditorDocument): PrintStatus {
   if (preview.hasFailed) return { kind: 'error', label: 'Couldn’t build' };
   if (preview.errors.length > 0)
-    return { kind: 'error', label: `${countThings(preview.errors.length)} to fix` };
+    return { kind: 'error', label: `${formatCount(preview.errors.length, 'thing')} to fix` };
+  if (printCheck.hasFailed) return { kind: 'unchecked', label: 'Couldn’t check' };
   if (printCheck.warnings === null) return { kind: 'checking', label: 'Checking…' };
   if (printCheck.warnings.length === 0) return { kind: 'ready', label: 'Ready to print' };
-  return { kind: 'warning', label: `${countThings(printCheck.warnings.length)} to check` };
+  return { kind: 'warning', label: `${formatCount(printCheck.warnings.length, 'thing')} to check` };
 }

@@ -21,11 +21,17 @@ export interface NumberFieldProps {
 /** Fits five characters and a unit, so that the slider beside the box keeps its length during a drag. */
 const BOX_WIDTH = 80;
 const DIGIT_WIDTH = 9.8;
+const SEPARATOR_WIDTH = 4.6;
 const CARET_WIDTH = 2;
 const MAX_LENGTH = 8;
 
 /** iOS's decimal pad has no minus key. */
 const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+function estimateInputWidth(text: string): number {
+  const digitCount = text.replace(/[.,]/g, '').length;
+  return Math.max(1, digitCount) * DIGIT_WIDTH + (text.length - digitCount) * SEPARATOR_WIDTH + CARET_WIDTH;
+}
 
 export function NumberField({
   label,
@@ -91,7 +97,7 @@ export function NumberField({
         enterKeyHint="done"
         maxLength={MAX_LENGTH}
         selectTextOnFocus
-        style={[styles.input, { width: (Math.max(1, text.length) * DIGIT_WIDTH + CARET_WIDTH) * textScale }]}
+        style={[styles.input, { width: estimateInputWidth(text) * textScale }]}
       />
       {unit ? (
         <Text aria-hidden variant="caption" color="secondary">
@@ -108,6 +114,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    gap: 2,
     borderRadius: RADIUS.sm,
     borderWidth: 1.5,
     borderColor: colors.field,
@@ -118,7 +125,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   disabled: { opacity: DISABLED_OPACITY },
   input: {
     alignSelf: 'stretch',
-    textAlign: 'center',
+    textAlign: 'right',
     fontFamily: TYPOGRAPHY.label.fontFamily,
     fontSize: TYPOGRAPHY.label.fontSize,
   },

@@ -14,6 +14,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Below this window width, in units of the text size, the label moves above the slider. */
 const MIN_INLINE_WIDTH = 350;
+const LABEL_WIDTH = 92;
 
 /** A slider beside a typed number. `onChangeEnd` follows the last `onChange` of a drag or of typing. */
 export function NumberSlider({ step, tone = 'accent', ...fieldProps }: NumberSliderProps) {
@@ -34,7 +35,7 @@ export function NumberSlider({ step, tone = 'accent', ...fieldProps }: NumberSli
       <Text
         aria-hidden
         color={disabled ? 'secondary' : 'text'}
-        style={isInline ? styles.label : styles.labelAbove}
+        style={{ width: isInline ? LABEL_WIDTH * fontScale : '100%' }}
       >
         {label}
       </Text>
@@ -78,8 +79,6 @@ export function NumberSlider({ step, tone = 'accent', ...fieldProps }: NumberSli
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
-  label: { width: 92 },
-  labelAbove: { width: '100%' },
   track: { flex: 1 },
   slider: { height: MIN_TOUCH_SIZE },
   disabled: { opacity: DISABLED_OPACITY },

@@ -1,13 +1,13 @@
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Action } from './action';
-import { Button } from './Button';
 import { Icon } from './Icon';
 import { STATUS_KINDS, type StatusKind } from './statusKinds';
 import { Text } from './Text';
-import { createThemedStyles, RADIUS, SPACING, useTheme } from './theme';
+import { DARK_THEME, MIN_TOUCH_SIZE, RADIUS, SPACING } from './theme';
+import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
 interface ToastOptions {
@@ -58,9 +58,10 @@ export function ToastHost({ children }: { children: ReactNode }) {
   );
 }
 
+/** A toast is dark in both themes, so that it stands out from the cards under it. */
+const { colors, tones, shadow } = DARK_THEME;
+
 function Toast({ message, kind = 'success', action, onDismiss }: ToastContent & { onDismiss: () => void }) {
-  const styles = useStyles();
-  const { tones } = useTheme();
   const insets = useSafeAreaInsets();
   const { icon, tone } = STATUS_KINDS[kind];
   useAnnouncement(message);
@@ -77,22 +78,24 @@ function Toast({ message, kind = 'success', action, onDismiss }: ToastContent & 
           {message}
         </Text>
         {action && (
-          <Button
-            label={action.label}
-            variant="plain"
-            size="small"
+          <Touchable
             onPress={() => {
               onDismiss();
               action.onPress();
             }}
-          />
+            style={styles.action}
+          >
+            <Text variant="label" style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
         )}
       </View>
     </Animated.View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadow }) => ({
+const styles = StyleSheet.create({
   area: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, alignItems: 'center' },
   toast: {
     maxWidth: 480,
@@ -102,9 +105,16 @@ const useStyles = createThemedStyles(({ colors, shadow }) => ({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.md,
     borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
+    borderColor: colors.raised,
+    backgroundColor: colors.field,
     boxShadow: shadow,
   },
-  message: { flexShrink: 1, paddingVertical: 14 },
-}));
+  message: { flexShrink: 1, paddingVertical: 14, color: colors.text },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    marginLeft: SPACING.sm,
+  },
+  actionLabel: { color: colors.accent },
+});

@@ -79,6 +79,8 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const RADIUS = { sm: 12, md: 16, lg: 20, full: 999 } as const;
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
+/** The panel beside the viewport in a wide window. */
+export const WIDE_PANEL_WIDTH = 436;
 export const DISABLED_OPACITY = 0.4;
 
 export const TYPOGRAPHY = {

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
+import { createThemedStyles, RADIUS, SPACING, WIDE_PANEL_WIDTH } from '../../ui/theme';
 import { useIsWideLayout } from '../../ui/useIsWideLayout';
 import { useKeyboardHeight } from '../../ui/useKeyboardHeight';
 import { computeStageLayout } from './computeStageLayout';
@@ -17,7 +17,6 @@ import { EditorViewport } from './stage/EditorViewport';
 import { CHIPS_HEIGHT, StageChips } from './stage/StageChips';
 import { StageMessages } from './stage/StageMessages';
 
-const WIDE_PANEL_WIDTH = 420;
 /** The viewport continues behind the panel's rounded corners. */
 const PANEL_OVERLAP = RADIUS.lg;
 /** The part of a wide window's height that stays clear above the model, and again below it. */

@@ -2,9 +2,10 @@ import type { DesignIssue } from '@label-designer/generator/design/issue';
 import type { Model } from '@label-designer/generator/model/model';
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStores } from '../../AppContext';
+import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { RADIUS } from '../../ui/theme';
@@ -16,6 +17,7 @@ import { ExportEstimates } from './ExportEstimates';
 import { ExportFooter } from './ExportFooter';
 import { ExportOptionsForm } from './ExportOptionsForm';
 import { prepareLabelSource } from './labelSource';
+import { OneNozzlePreview } from './OneNozzlePreview';
 import { PrintAdvice } from './PrintAdvice';
 import { useExportStore, type PrepareDocumentSource } from './useExportStore';
 
@@ -41,6 +43,8 @@ export const ExportSheet = observer(function ExportSheet({ isOpen, onClose, subj
   const { editor, exportSettings, session } = useStores();
   const editorDocument = editor.document;
   const store = useExportStore(editorDocument, isOpen, subject?.prepareSource ?? prepareLabelSource);
+  const [isPreviewShown, setIsPreviewShown] = useState(false);
+  if (isPreviewShown && !isOpen) setIsPreviewShown(false);
 
   // An expired session opens Sign-in, which the sheet would cover.
   const hasSessionEnded = isOpen && session.user === null;
@@ -55,6 +59,15 @@ export const ExportSheet = observer(function ExportSheet({ isOpen, onClose, subj
   function openPrinter() {
     onClose();
     router.push('/printer');
+  }
+
+  if (isPreviewShown && model) {
+    return (
+      <Sheet isOpen={store !== null} onClose={onClose} title="With one nozzle">
+        <OneNozzlePreview model={model} />
+        <Button label="Back to export" variant="secondary" onPress={() => setIsPreviewShown(false)} />
+      </Sheet>
+    );
   }
 
   return (
@@ -78,7 +91,13 @@ export const ExportSheet = observer(function ExportSheet({ isOpen, onClose, subj
         <Notice key={message} kind="warning" title="Check before printing" message={message} />
       ))}
       <ExportEstimates {...store?.estimate} />
-      {model && <PrintAdvice model={model} onOpenPrinter={openPrinter} />}
+      {model && (
+        <PrintAdvice
+          model={model}
+          onShowPreview={() => setIsPreviewShown(true)}
+          onOpenPrinter={openPrinter}
+        />
+      )}
       {designId !== null && <EarlierExports designId={designId} />}
     </Sheet>
   );

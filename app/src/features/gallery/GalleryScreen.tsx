@@ -10,6 +10,7 @@ import { useState } from 'react';
 import { FlatList, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStores } from '../../AppContext';
 import { EmptyState } from '../../ui/EmptyState';
+import { formatCount } from '../../ui/formatCount';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { SPACING } from '../../ui/theme';
@@ -29,10 +30,6 @@ function useGridLayout() {
   return { columnCount, cardWidth: (gridWidth - (columnCount - 1) * CARD_GAP) / columnCount };
 }
 
-function describeResultCount(count: number): string {
-  return count === 1 ? '1 design' : `${count} designs`;
-}
-
 export function GalleryScreen() {
   const { editor } = useStores();
   const [query, setQuery] = useState('');
@@ -40,7 +37,7 @@ export function GalleryScreen() {
   const { columnCount, cardWidth } = useGridLayout();
   const templates = searchTemplates(query, category);
   const isFiltered = query.trim() !== '' || category !== null;
-  useAnnouncement(isFiltered ? describeResultCount(templates.length) : undefined);
+  useAnnouncement(isFiltered ? formatCount(templates.length, 'design') : undefined);
 
   function openTemplate(template: Template) {
     Keyboard.dismiss();
@@ -99,6 +96,6 @@ export function GalleryScreen() {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.lg },
-  grid: { flexGrow: 1, gap: CARD_GAP, paddingTop: 2, paddingBottom: SPACING.xl },
-  row: { gap: CARD_GAP, paddingHorizontal: SPACING.lg },
+  grid: { flexGrow: 1, paddingTop: 2, paddingBottom: SPACING.md },
+  row: { gap: CARD_GAP, paddingHorizontal: SPACING.lg, paddingBottom: CARD_GAP },
 });

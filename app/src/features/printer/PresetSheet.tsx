@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { createThemedStyles, SPACING } from '../../ui/theme';
+import { createThemedStyles, RADIUS, SPACING } from '../../ui/theme';
 
 interface PresetSheetProps {
   isOpen: boolean;
@@ -45,6 +45,6 @@ export function PresetSheet({ isOpen, selectedId, onSelect, onClose }: PresetShe
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  group: { marginHorizontal: -SPACING.lg, borderTopWidth: 1, borderTopColor: colors.divider },
+  group: { borderWidth: 1, borderColor: colors.divider, borderRadius: RADIUS.lg },
   heading: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
 }));

@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStores } from '../../../AppContext';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
+import { formatCount } from '../../../ui/formatCount';
 import { goBack } from '../../../ui/goBack';
 import { ListRow } from '../../../ui/ListRow';
 import { Notice } from '../../../ui/Notice';
@@ -18,7 +19,6 @@ import { useRequireSignIn } from '../../auth/useRequireSignIn';
 import type { EditorDocument } from '../../editor/EditorDocument';
 import { ExportSheet } from '../../export/ExportSheet';
 import { formatWeight } from '../../export/formatQuantities';
-import { formatCount } from '../../../ui/formatCount';
 import type { BedsStore, PlannedBatch } from './BedsStore';
 import { computeBatchTotals, createBatchSource } from './createBatchSource';
 
@@ -66,7 +66,7 @@ const ReadyPanel = observer(function ReadyPanel({ store, batch }: { store: BedsS
   const { plan, sampleModel } = batch;
   const { labelCount, weightGrams } = computeBatchTotals(plan);
   const title = `${formatCount(labelCount, 'label')} on ${formatCount(plan.beds.length, 'bed')}`;
-  const files = plan.beds.length === 1 ? 'One file' : 'One file a bed, zipped';
+  const files = plan.beds.length === 1 ? 'One file' : 'One file per bed, zipped';
   useAnnouncement(title);
 
   return (

@@ -2,10 +2,10 @@ import type { BatchList } from '@label-designer/generator/batch/batchList';
 import { Redirect } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStores } from '../../../AppContext';
-import { createThemedStyles, RADIUS, SPACING } from '../../../ui/theme';
+import { createThemedStyles, RADIUS, SPACING, WIDE_PANEL_WIDTH } from '../../../ui/theme';
 import { useIsWideLayout } from '../../../ui/useIsWideLayout';
 import type { EditorDocument } from '../../editor/EditorDocument';
 import { useDisposable } from '../useDisposable';
@@ -13,8 +13,8 @@ import { BedsPanel } from './BedsPanel';
 import { BedsStore } from './BedsStore';
 import { BedStage } from './BedStage';
 
-const WIDE_PANEL_WIDTH = 420;
-const MIN_PHONE_PANEL_HEIGHT = 252;
+const PHONE_PANEL_HEIGHT = 252;
+const MAX_PANEL_SCALE = 1.3;
 
 /** The list's labels on the printer's beds, from where they are exported. */
 export const BedsScreen = observer(function BedsScreen() {
@@ -33,6 +33,9 @@ const BedsLayout = observer(function BedsLayout({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  // A fixed height keeps the viewport's size, and so its drawing buffer, the same in every state.
+  const panelHeight =
+    PHONE_PANEL_HEIGHT * Math.min(MAX_PANEL_SCALE, Math.max(1, useWindowDimensions().fontScale));
   const { fonts, printer } = useStores();
   const design = document.params;
   const store = useDisposable(
@@ -51,7 +54,7 @@ const BedsLayout = observer(function BedsLayout({
             style={[
               isWide
                 ? [styles.widePanel, { paddingTop: insets.top, paddingRight: insets.right }]
-                : styles.phonePanel,
+                : [styles.phonePanel, { height: panelHeight }],
               { paddingBottom: insets.bottom + SPACING.md },
             ]}
           >
@@ -66,11 +69,8 @@ const BedsLayout = observer(function BedsLayout({
 const useStyles = createThemedStyles(({ colors, shadow }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   wideScreen: { flexDirection: 'row' },
-  // A fixed height keeps the viewport's size, and so its drawing buffer, the same in every state.
   phonePanel: {
     boxSizing: 'content-box',
-    height: '32%',
-    minHeight: MIN_PHONE_PANEL_HEIGHT,
     borderTopLeftRadius: RADIUS.lg,
     borderTopRightRadius: RADIUS.lg,
     backgroundColor: colors.background,

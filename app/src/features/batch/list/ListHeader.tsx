@@ -6,13 +6,13 @@ import Copy from 'lucide-react-native/icons/copy';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../ui/Chip';
+import { formatCount } from '../../../ui/formatCount';
 import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme';
 import { useToast } from '../../../ui/Toast';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import type { EditorDocument } from '../../editor/EditorDocument';
-import { formatCount } from '../../../ui/formatCount';
 import type { ListStore } from './ListStore';
 import { SummaryCard } from './SummaryCard';
 

@@ -30,7 +30,8 @@ const QR_EXAMPLE = 'Menu, example.com/menu\nDrinks, example.com/drinks';
 export const SourceStep = observer(function SourceStep({ document }: { document: EditorDocument }) {
   const form = getSourceForm(document);
   const isQr = document.params.embossMode === 'qr';
-  const hasRoomForIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
+  const hasRoomForIllustration =
+    useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && form.fileError === null;
   return (
     <Screen
       title="Make many"

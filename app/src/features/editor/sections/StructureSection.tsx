@@ -36,5 +36,5 @@ export function StructureSection() {
 
 const OrientationHint = observer(function OrientationHint() {
   const hint = useDocumentValue(({ params }) => getOrientationHint(params));
-  return <Notice kind="warning" icon={Lightbulb} title="How to place it" message={hint} />;
+  return <Notice kind="warning" icon={Lightbulb} title="How to print it" message={hint} />;
 });

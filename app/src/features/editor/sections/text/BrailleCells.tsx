@@ -4,6 +4,7 @@ import { normalizeText } from '@label-designer/generator/text/normalizeText';
 import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { formatCount } from '../../../../ui/formatCount';
 import { Text } from '../../../../ui/Text';
 import { createThemedStyles, RADIUS, SPACING, useTheme } from '../../../../ui/theme';
 
@@ -19,7 +20,7 @@ export function BrailleCells({ text }: { text: string }) {
   const { lines } = translateBraille(normalizeText(text.slice(0, MAX_TEXT_LENGTH)));
   const cellCount = lines.join('').length;
   if (cellCount === 0) return null;
-  const summary = `${cellCount} ${cellCount === 1 ? 'cell' : 'cells'}`;
+  const summary = formatCount(cellCount, 'cell');
   return (
     <View accessible role="img" aria-label={`Braille, ${summary}: ${lines.join(' ')}`} style={styles.box}>
       {lines.map((line, lineIndex) => (

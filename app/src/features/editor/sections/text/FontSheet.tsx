@@ -1,7 +1,5 @@
 import { FONT_CATEGORY_LABELS, LABEL_FONTS } from '@label-designer/generator/text/fontCatalog';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { View } from 'react-native';
-import { Icon } from '../../../../ui/Icon';
+import { useWindowDimensions, View } from 'react-native';
 import { Sheet } from '../../../../ui/Sheet';
 import { Text } from '../../../../ui/Text';
 import { createThemedStyles, RADIUS, SPACING, useTheme } from '../../../../ui/theme';
@@ -16,9 +14,16 @@ interface FontSheetProps {
   onClose: () => void;
 }
 
+/** A longer sample, or larger text, gets the full width of the sheet. */
+const MAX_TWO_COLUMN_SAMPLE_LENGTH = 16;
+const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
+
 export function FontSheet({ isOpen, sampleText, selectedFontId, onSelect, onClose }: FontSheetProps) {
   const styles = useStyles();
   const { colors, tones } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const hasTwoColumns =
+    sampleText.length <= MAX_TWO_COLUMN_SAMPLE_LENGTH && fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title="Fonts">
       <View role="radiogroup" aria-label="All fonts" style={styles.list}>
@@ -32,15 +37,16 @@ export function FontSheet({ isOpen, sampleText, selectedFontId, onSelect, onClos
               aria-label={`${name}, ${FONT_CATEGORY_LABELS[category]}`}
               aria-checked={isSelected}
               onPress={() => onSelect(id)}
-              style={[styles.row, isSelected && styles.selected]}
+              style={[
+                styles.option,
+                { width: hasTwoColumns ? '49%' : '100%' },
+                isSelected && styles.selected,
+              ]}
             >
-              <View style={styles.texts}>
-                <TextSample text={sampleText} fontId={id} height={34} color={color} />
-                <Text variant="caption" color={isSelected ? 'blue' : 'secondary'}>
-                  {`${name} · ${FONT_CATEGORY_LABELS[category]}`}
-                </Text>
-              </View>
-              {isSelected && <Icon icon={CircleCheck} color={color} />}
+              <TextSample text={sampleText} fontId={id} height={34} color={color} />
+              <Text variant="caption" color={isSelected ? 'blue' : 'secondary'}>
+                {name}
+              </Text>
             </Touchable>
           );
         })}
@@ -50,17 +56,13 @@ export function FontSheet({ isOpen, sampleText, selectedFontId, onSelect, onClos
 }
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
-  list: { gap: SPACING.sm },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
+  list: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACING.sm },
+  option: {
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.md,
     borderWidth: 1.5,
     borderColor: colors.divider,
   },
   selected: { borderColor: tones.blue.label, backgroundColor: tones.blue.tint },
-  texts: { flex: 1 },
 }));

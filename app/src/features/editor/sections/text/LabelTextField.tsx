@@ -3,7 +3,7 @@ import { countCharacters, normalizeText } from '@label-designer/generator/text/n
 import SmilePlus from 'lucide-react-native/icons/smile-plus';
 import { observer } from 'mobx-react-lite';
 import { useRef, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../../ui/IconButton';
 import { Text } from '../../../../ui/Text';
 import { TextField } from '../../../../ui/TextField';
@@ -13,7 +13,14 @@ import { useEditor, useFieldErrors, useParam } from '../../EditorContext';
 import { BrailleCells } from './BrailleCells';
 import { IconSheet } from './IconSheet';
 
-export const LabelTextField = observer(function LabelTextField() {
+/** Beside a longer text, the counter moves under the icon button to leave the text more width. */
+const MAX_INLINE_CHARACTER_COUNT = 24;
+
+export const LabelTextField = observer(function LabelTextField({
+  isLabelHidden = false,
+}: {
+  isLabelHidden?: boolean;
+}) {
   const { document } = useEditor();
   const text = useParam('text');
   const embossMode = useParam('embossMode');
@@ -23,6 +30,7 @@ export const LabelTextField = observer(function LabelTextField() {
   const lastCaret = useRef({ text: '', index: 0 });
   const characterCount = countCharacters(normalizeText(text));
   const isBraille = embossMode === 'braille';
+  const isStacked = !isBraille && characterCount > MAX_INLINE_CHARACTER_COUNT;
 
   function openIconSheet() {
     Keyboard.dismiss();
@@ -40,7 +48,7 @@ export const LabelTextField = observer(function LabelTextField() {
       <TextField
         label={embossMode === 'qr' ? 'Caption' : 'Label text'}
         placeholder={embossMode === 'qr' ? 'Caption (optional)' : 'Type your text'}
-        isLabelHidden
+        isLabelHidden={isLabelHidden}
         multiline
         autoCorrect={false}
         autoComplete="off"
@@ -51,7 +59,7 @@ export const LabelTextField = observer(function LabelTextField() {
           lastCaret.current = { text: document.params.text, index: nativeEvent.selection.end };
         }}
         trailing={
-          <>
+          <View style={isStacked ? styles.stack : styles.row}>
             <Text
               variant="caption"
               color={characterCount > MAX_CHARACTER_COUNT ? 'red' : 'secondary'}
@@ -64,7 +72,7 @@ export const LabelTextField = observer(function LabelTextField() {
             {!isBraille && (
               <IconButton icon={SmilePlus} label="Add an icon" variant="plain" onPress={openIconSheet} />
             )}
-          </>
+          </View>
         }
       />
       <FieldErrors field="text" />
@@ -75,5 +83,12 @@ export const LabelTextField = observer(function LabelTextField() {
 });
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  stack: {
+    flexDirection: 'column-reverse',
+    alignItems: 'center',
+    paddingRight: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
   lastItem: { marginRight: SPACING.md },
 });

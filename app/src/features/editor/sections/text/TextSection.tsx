@@ -37,11 +37,7 @@ const DISCLOSED_FIELDS: DesignField[] = [
 export function TextSection() {
   return (
     <Section id="text" title="Text" icon={Type} tone="blue" summarize={({ params }) => summarizeText(params)}>
-      <LabelTextField />
-      <EmbossModeField />
-      <Field field="qrPayload">
-        <QrForm />
-      </Field>
+      <ContentFields />
       <SwitchField
         field="brailleCaption"
         label="Raised letters too"
@@ -67,6 +63,30 @@ export function TextSection() {
     </Section>
   );
 }
+
+/** In a design that is always a QR code, the code's content comes first and the text is its caption. */
+const ContentFields = observer(function ContentFields() {
+  const isAlwaysQr = useDocumentValue(
+    ({ params, template }) => params.embossMode === 'qr' && template.lockedFields.includes('embossMode'),
+  );
+  const qrField = (
+    <Field field="qrPayload">
+      <QrForm />
+    </Field>
+  );
+  return isAlwaysQr ? (
+    <>
+      {qrField}
+      <LabelTextField />
+    </>
+  ) : (
+    <>
+      <LabelTextField isLabelHidden />
+      <EmbossModeField />
+      {qrField}
+    </>
+  );
+});
 
 const FontSizeField = observer(function FontSizeField() {
   const fittedSizeMm = useDocumentValue(({ preview }) => preview.fittedFontSizeMm);

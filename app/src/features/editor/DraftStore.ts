@@ -19,7 +19,13 @@ export class DraftStore {
   private readonly knownJsonById = new Map<string, string>();
 
   constructor(private readonly dependencies: DraftDependencies) {
-    makeObservable(this, { visibleDrafts: computed, put: action, remove: action, clear: action });
+    makeObservable(this, {
+      visibleDrafts: computed,
+      hasWriteFailed: computed,
+      put: action,
+      remove: action,
+      clear: action,
+    });
     this.readDrafts();
   }
 

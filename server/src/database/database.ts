@@ -46,7 +46,7 @@ export function connectDatabase(
  * `query_timeout` would return the unresponsive connection to the pool, to block the next query too.
  */
 function limitCheckoutDuration(pool: pg.Pool, timeoutMs: number): void {
-  const timers = new WeakMap<pg.PoolClient, NodeJS.Timeout>();
+  const timers = new WeakMap<pg.PoolClient, ReturnType<typeof setTimeout>>();
   pool.on('acquire', (client) =>
     timers.set(
       client,

@@ -7,7 +7,11 @@ function renderSlider(value = 80) {
   renderComponent(
     <NumberSlider label="Width" unit="mm" value={value} min={10} max={200} step={0.5} {...callbacks} />,
   );
-  return { ...callbacks, input: screen.getByLabelText('Width in mm'), slider: screen.getByRole('slider') };
+  return {
+    ...callbacks,
+    input: screen.getByLabelText('Width in mm'),
+    slider: screen.getByRole('adjustable'),
+  };
 }
 
 test('a number typed with a decimal comma applies at once', () => {

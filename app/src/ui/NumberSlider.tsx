@@ -42,7 +42,8 @@ export function NumberSlider({ step, tone = 'accent', ...fieldProps }: NumberSli
       {/* The native slider speaks a percentage, so this view gives screen readers the value and its unit. */}
       <View
         accessible
-        role="slider"
+        // iOS ignores `role="slider"`, so VoiceOver could not change the value.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-disabled={disabled}
         aria-valuetext={`${roundDecimal(value)} ${unit}`.trim()}

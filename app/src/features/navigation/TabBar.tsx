@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import FolderHeart from 'lucide-react-native/icons/folder-heart';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, MAX_CONTENT_WIDTH, SPACING, useTheme } from '../../ui/theme';
@@ -15,13 +15,17 @@ const TABS: { routeName: string; label: string; icon: LucideIcon }[] = [
   { routeName: 'account', label: 'Account', icon: CircleUserRound },
 ];
 
+/** iOS ignores the roles `tablist` and `tab`, and only iOS accepts `tabbar`. */
+const TAB_LIST_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { tones } = useTheme();
   const selectedRouteName = state.routes[state.index].name;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View {...TAB_LIST_PROPS} style={styles.tabs}>
         {TABS.map(({ routeName, label, icon }) => {
           const isSelected = routeName === selectedRouteName;
           const tone = isSelected ? 'accent' : 'neutral';

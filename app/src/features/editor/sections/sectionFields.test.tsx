@@ -25,7 +25,7 @@ const SECTIONS = [
 
 const OPERATIONS = [
   {
-    listControls: () => screen.queryAllByRole('slider'),
+    listControls: () => screen.queryAllByRole('adjustable'),
     operate: (control) =>
       fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),
   },

@@ -13,10 +13,10 @@ export interface Outline {
   height: number;
 }
 
-const round = (value: number) => Math.round(value * 100) / 100 + 0;
+const roundLength = (value: number) => Math.round(value * 100) / 100 + 0;
 
 export function getBoxSize({ min, max }: Box): number[] {
-  return max.map((value, axis) => round(value - min[axis]));
+  return max.map((value, axis) => roundLength(value - min[axis]));
 }
 
 export function getPartBox({ pieces: [label] }: Model, partName: PartName): Box {
@@ -25,7 +25,7 @@ export function getPartBox({ pieces: [label] }: Model, partName: PartName): Box 
 
 export function getPartZRange(model: Model, partName: PartName): number[] {
   const { min, max } = getPartBox(model, partName);
-  return [round(min[2]), round(max[2])];
+  return [roundLength(min[2]), roundLength(max[2])];
 }
 
 /** Returns the contours of the piece's fused solid at height `z`, widest first, then from left to right. */
@@ -38,10 +38,10 @@ export function sliceOutlines(piece: Piece, z: number): Outline[] {
       const [xs, ys] = [polygon.map(([x]) => x), polygon.map(([, y]) => y)];
       const [minX, maxX, minY, maxY] = [Math.min(...xs), Math.max(...xs), Math.min(...ys), Math.max(...ys)];
       return {
-        x: round((minX + maxX) / 2),
-        y: round((minY + maxY) / 2),
-        width: round(maxX - minX),
-        height: round(maxY - minY),
+        x: roundLength((minX + maxX) / 2),
+        y: roundLength((minY + maxY) / 2),
+        width: roundLength(maxX - minX),
+        height: roundLength(maxY - minY),
       };
     })
     .sort((first, second) => second.width - first.width || first.x - second.x || first.y - second.y);

@@ -90,7 +90,7 @@ describe.each<Partial<DesignParams>>([
   { shape: 'heart', widthMm: 200, heightMm: 200, baseThicknessMm: 10, border: true, reliefMm: 5 },
   { shape: 'textOutline', embossMode: 'raised', baseThicknessMm: 1, fitOffsetMm: 0.28 },
 ])('stand with %j', (overrides) => {
-  function assemble(scope: ManifoldScope, piece: Piece) {
+  function assemblePiece(scope: ManifoldScope, piece: Piece) {
     const { rotationX, translationMm } = piece.assemblyPose!;
     const rotated = scope.track(
       scope.importMesh(meshFusedSolid(piece)).rotate([(rotationX * 180) / Math.PI, 0, 0]),
@@ -101,24 +101,24 @@ describe.each<Partial<DesignParams>>([
   test('the assembled label does not intersect the foot', async () => {
     const [label, foot] = (await buildValidModel('qr-stand', overrides)).pieces;
     const volume = withManifold((scope) =>
-      scope.track(assemble(scope, label).intersect(assemble(scope, foot))).volume(),
+      scope.track(assemblePiece(scope, label).intersect(assemblePiece(scope, foot))).volume(),
     );
     expect(volume).toBeCloseTo(0, 3);
   });
 
   test('the assembled label rests in the slot', async () => {
     const [label, foot] = (await buildValidModel('qr-stand', overrides)).pieces;
-    expect(withManifold((scope) => assemble(scope, label).minGap(assemble(scope, foot), 1))).toBeLessThan(
-      0.002,
-    );
+    expect(
+      withManifold((scope) => assemblePiece(scope, label).minGap(assemblePiece(scope, foot), 1)),
+    ).toBeLessThan(0.002);
   });
 
   test('the foot hides none of the content', async () => {
     const [label, foot] = (await buildValidModel('qr-stand', overrides)).pieces;
     const text = { ...label, extrusions: label.extrusions.filter(({ part }) => part === 'text') };
     withManifold((scope) => {
-      expect(assemble(scope, text).boundingBox().min[2]).toBeGreaterThan(
-        assemble(scope, foot).boundingBox().max[2],
+      expect(assemblePiece(scope, text).boundingBox().min[2]).toBeGreaterThan(
+        assemblePiece(scope, foot).boundingBox().max[2],
       );
     });
   });

@@ -11,7 +11,7 @@ const UNIT_NAMES = new Map([
 /** The objects of the current read. WebAssembly memory is not garbage collected. */
 const handles = [];
 
-function track(handle) {
+function trackHandle(handle) {
   handles.push(handle);
   return handle;
 }
@@ -29,8 +29,8 @@ export function read3mf(bytes) {
 }
 
 function readPackage(bytes) {
-  const model = track(track(new lib3mf.CWrapper()).CreateModel());
-  const reader = track(model.QueryReader('3mf'));
+  const model = trackHandle(trackHandle(new lib3mf.CWrapper()).CreateModel());
+  const reader = trackHandle(model.QueryReader('3mf'));
   reader.SetStrictModeActive(true);
   lib3mf.FS.writeFile(FILE_PATH, bytes);
   reader.ReadFromFile(FILE_PATH);
@@ -38,9 +38,11 @@ function readPackage(bytes) {
     throw new Error(`lib3mf warning: ${JSON.stringify(reader.GetWarning(0))}`);
 
   const objects = [];
-  for (const items = track(model.GetBuildItems()); items.MoveNext();) {
-    const object = track(track(items.GetCurrent()).GetObjectResource());
-    const parts = listMeshIds(model, object).map((id) => readPart(model, track(model.GetMeshObjectByID(id))));
+  for (const items = trackHandle(model.GetBuildItems()); items.MoveNext();) {
+    const object = trackHandle(trackHandle(items.GetCurrent()).GetObjectResource());
+    const parts = listMeshIds(model, object).map((id) =>
+      readPart(model, trackHandle(model.GetMeshObjectByID(id))),
+    );
     objects.push({ name: object.GetName(), parts });
   }
   return {
@@ -52,9 +54,9 @@ function readPackage(bytes) {
 
 function listMeshIds(model, object) {
   if (object.IsMeshObject()) return [object.GetResourceID()];
-  const parent = track(model.GetComponentsObjectByID(object.GetResourceID()));
+  const parent = trackHandle(model.GetComponentsObjectByID(object.GetResourceID()));
   return Array.from({ length: parent.GetComponentCount() }, (_, index) =>
-    track(parent.GetComponent(index)).GetObjectResourceID(),
+    trackHandle(parent.GetComponent(index)).GetObjectResourceID(),
   );
 }
 
@@ -71,8 +73,8 @@ function readPart(model, meshObject) {
 function readColor(model, meshObject) {
   const property = meshObject.GetObjectLevelProperty();
   if (!property.return) return null;
-  const color = track(
-    track(model.GetColorGroupByID(property.UniqueResourceID)).GetColor(property.PropertyID),
+  const color = trackHandle(
+    trackHandle(model.GetColorGroupByID(property.UniqueResourceID)).GetColor(property.PropertyID),
   );
   return `#${Buffer.from([color.get_Red(), color.get_Green(), color.get_Blue()]).toString('hex').toUpperCase()}`;
 }
@@ -80,7 +82,7 @@ function readColor(model, meshObject) {
 function readMesh(meshObject) {
   const positions = new Float32Array(3 * meshObject.GetVertexCount());
   for (let index = 0; 3 * index < positions.length; index++) {
-    const vertex = track(meshObject.GetVertex(index));
+    const vertex = trackHandle(meshObject.GetVertex(index));
     positions.set(
       [vertex.get_Coordinates0(), vertex.get_Coordinates1(), vertex.get_Coordinates2()],
       3 * index,
@@ -88,7 +90,7 @@ function readMesh(meshObject) {
   }
   const indices = new Uint32Array(3 * meshObject.GetTriangleCount());
   for (let index = 0; 3 * index < indices.length; index++) {
-    const triangle = track(meshObject.GetTriangle(index));
+    const triangle = trackHandle(meshObject.GetTriangle(index));
     indices.set([triangle.get_Indices0(), triangle.get_Indices1(), triangle.get_Indices2()], 3 * index);
   }
   return { positions, indices };

@@ -17,7 +17,7 @@ export async function findViolations(
   history: UserHistory,
 ): Promise<Violation[]> {
   const violations: Violation[] = [];
-  const report = (kind: Violation['kind'], details: string[]) =>
+  const addViolations = (kind: Violation['kind'], details: string[]) =>
     violations.push(...details.map((detail) => ({ kind, detail })));
 
   const entries = await server.listFiles(USER_ID, getFilePrefix(USER_ID, 'designs'));
@@ -28,17 +28,17 @@ export async function findViolations(
     const state = describeState(
       records.map(({ id, body }) => [id, computeEtag(new TextEncoder().encode(body))]),
     );
-    if (state !== serverState || unsyncedCount > 0) report('diverged', [`device ${index}`]);
+    if (state !== serverState || unsyncedCount > 0) addViolations('diverged', [`device ${index}`]);
   });
 
   const designs = libraries.flatMap((library) => library.records.map(({ id }) => library.getDesign(id)));
   const versions = new Set(designs.map(getVersion));
   const designIds = new Set(designs.map(({ id }) => id));
-  report(
+  addViolations(
     'lostEdit',
     history.listExpectedVersions().filter((version) => !versions.has(version)),
   );
-  report(
+  addViolations(
     'returnedDesign',
     history.listExpectedDeletions().filter((id) => designIds.has(id)),
   );
@@ -47,7 +47,7 @@ export async function findViolations(
     for (const exportId of history.exportIds.get(design.id) ?? []) {
       const isListed = design.exports.some(({ id }) => id === exportId);
       const file = await server.getFile(USER_ID, getExportKey(USER_ID, exportId, 'stl'));
-      if (!isListed || !file) report('lostExport', [exportId]);
+      if (!isListed || !file) addViolations('lostExport', [exportId]);
     }
   }
   return violations;

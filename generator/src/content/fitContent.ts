@@ -31,7 +31,7 @@ function* fitLetters(
   if (!doesContentFit(codeOnly, plate)) return null;
   if (!hasLetters(params)) return codeOnly;
 
-  const compose = (text: string, fontSizeMm: number) => {
+  const createContent = (text: string, fontSizeMm: number) => {
     const layout = layoutText(text, { ...params, fontSizeMm }, fonts);
     const hasInk = layout.lines.some(({ glyphs }) => glyphs.length > 0);
     return hasInk ? composeContent(code, { layout, fontSizeMm }, params) : codeOnly;
@@ -40,7 +40,7 @@ function* fitLetters(
     ? listWrappings(params.text, { ...params, fontSizeMm: WRAPPING_FONT_SIZE_MM }, MAX_LINE_COUNT, fonts)
     : [params.text];
   for (const text of wrappings) {
-    const content = compose(text, params.fontSizeMm);
+    const content = createContent(text, params.fontSizeMm);
     if (doesContentFit(content, plate)) return content;
     yield;
   }
@@ -50,10 +50,11 @@ function* fitLetters(
   let best: Content | null = null;
   let minStep = MIN_FONT_SIZE_STEP;
   for (const text of wrappings) {
-    const fitsAtStep = (step: number) => doesContentFit(compose(text, step / FONT_SIZE_STEPS_PER_MM), plate);
+    const fitsAtStep = (step: number) =>
+      doesContentFit(createContent(text, step / FONT_SIZE_STEPS_PER_MM), plate);
     if (minStep > maxStep || !fitsAtStep(minStep)) continue;
     const step = yield* bisect(minStep, maxStep, fitsAtStep);
-    best = compose(text, step / FONT_SIZE_STEPS_PER_MM);
+    best = createContent(text, step / FONT_SIZE_STEPS_PER_MM);
     minStep = step + 1;
   }
   return best;
@@ -87,9 +88,9 @@ export function* fitContent(plate: Plate, params: DesignParams, fonts: FontLibra
 /** Returns `content` with its QR code, if it has one, as large as `plate` allows. */
 export function* enlargeQrCode(content: Content, plate: Plate, params: DesignParams): Task<Content> {
   if (content.code?.kind !== 'qr') return content;
-  const compose = (step: number) =>
+  const createContent = (step: number) =>
     composeContent({ kind: 'qr', sizeMm: step / QR_SIZE_STEPS_PER_MM }, content.letters, params);
   const minStep = content.code.sizeMm * QR_SIZE_STEPS_PER_MM;
   const maxStep = Math.floor(params.heightMm * QR_SIZE_STEPS_PER_MM);
-  return compose(yield* bisect(minStep, maxStep, (step) => doesContentFit(compose(step), plate)));
+  return createContent(yield* bisect(minStep, maxStep, (step) => doesContentFit(createContent(step), plate)));
 }

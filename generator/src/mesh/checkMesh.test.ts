@@ -10,44 +10,44 @@ const joinTetrahedra = (first, second) => [
   [...first, ...second],
   [...FACES, ...FACES.map((vertex) => vertex + 4)],
 ];
-const check = (positions, indices) =>
+const findDefect = (positions, indices) =>
   runTask(checkMesh({ positions: Float32Array.from(positions), indices: Uint32Array.from(indices) }));
 
 describe('checkMesh', () => {
   it('accepts a tetrahedron', () => {
-    expect(check(listCorners(), FACES)).toBeNull();
+    expect(findDefect(listCorners(), FACES)).toBeNull();
   });
 
   it('welds vertices by position', () => {
     const positions = FACES.flatMap((vertex) => listCorners().slice(3 * vertex, 3 * vertex + 3));
-    expect(check(positions, FACES.keys())).toBeNull();
+    expect(findDefect(positions, FACES.keys())).toBeNull();
   });
 
   it('reports a mesh without triangles', () => {
-    expect(check([], [])).toBe('empty');
+    expect(findDefect([], [])).toBe('empty');
   });
 
   it('reports a mesh over the triangle limit', () => {
-    expect(check(listCorners(), new Uint32Array(3 * (MAX_TRIANGLE_COUNT + 1)))).toBe('tooManyTriangles');
+    expect(findDefect(listCorners(), new Uint32Array(3 * (MAX_TRIANGLE_COUNT + 1)))).toBe('tooManyTriangles');
   });
 
   it('reports a missing triangle', () => {
-    expect(check(listCorners(), FACES.slice(3))).toBe('openEdge');
+    expect(findDefect(listCorners(), FACES.slice(3))).toBe('openEdge');
   });
 
   it('reports a reversed triangle', () => {
-    expect(check(listCorners(), [0, 1, 2, ...FACES.slice(3)])).toBe('nonManifoldEdge');
+    expect(findDefect(listCorners(), [0, 1, 2, ...FACES.slice(3)])).toBe('nonManifoldEdge');
   });
 
   it('reports a triangle without area', () => {
-    expect(check([0, 0, 0, 1, 0, 0, 2, 0, 0, 0, 0, 1], FACES)).toBe('degenerateTriangle');
+    expect(findDefect([0, 0, 0, 1, 0, 0, 2, 0, 0, 0, 0, 1], FACES)).toBe('degenerateTriangle');
   });
 
   it('reports solids that share an edge', () => {
-    expect(check(...joinTetrahedra(listCorners(), listCorners(-1)))).toBe('nonManifoldEdge');
+    expect(findDefect(...joinTetrahedra(listCorners(), listCorners(-1)))).toBe('nonManifoldEdge');
   });
 
   it('reports solids that share a vertex', () => {
-    expect(check(...joinTetrahedra(listCorners(), listCorners(1, 1)))).toBe('nonManifoldVertex');
+    expect(findDefect(...joinTetrahedra(listCorners(), listCorners(1, 1)))).toBe('nonManifoldVertex');
   });
 });

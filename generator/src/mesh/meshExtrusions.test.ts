@@ -21,9 +21,12 @@ function createSquare(sizeMm, xMm = 0) {
   return createFootprint([contour], toGridUnits(xMm));
 }
 
-const add = (footprint, bottomMm, topMm, part = 'base') =>
+const addPrism = (footprint, bottomMm, topMm, part = 'base') =>
   createPrism(part, 'add', footprint, toGridUnits(bottomMm), toGridUnits(topMm));
-const cut = (footprint, bottomMm, topMm) => ({ ...add(footprint, bottomMm, topMm), operation: 'cut' });
+const cutPrism = (footprint, bottomMm, topMm) => ({
+  ...addPrism(footprint, bottomMm, topMm),
+  operation: 'cut',
+});
 const createSweep = (operation, ...sections) => ({
   part: 'base',
   operation,
@@ -38,23 +41,31 @@ const frustumVolume = (18 * 18 + 18 * 20 + 20 * 20) / 3;
 
 describe('meshExtrusions', () => {
   it.each([
-    ['a prism', [add(plate, 0, 3)], 1200],
-    ['a raised shape', [add(plate, 0, 3), add(letter, 3, 4, 'text')], 1216],
-    ['a through hole', [add(plate, 0, 3), cut(letter, 0, 3)], 1152],
+    ['a prism', [addPrism(plate, 0, 3)], 1200],
+    ['a raised shape', [addPrism(plate, 0, 3), addPrism(letter, 3, 4, 'text')], 1216],
+    ['a through hole', [addPrism(plate, 0, 3), cutPrism(letter, 0, 3)], 1152],
     [
       'a recess with a coloured floor',
-      [add(plate, 0, 3), cut(letter, 1, 3), add(letter, 1, 2, 'text')],
+      [addPrism(plate, 0, 3), cutPrism(letter, 1, 3), addPrism(letter, 1, 2, 'text')],
       1184,
     ],
     [
       'a pocket under a raised shape',
-      [add(plate, 0, 3), cut(createSquare(4, 1), 0, 1), add(letter, 3, 4)],
+      [addPrism(plate, 0, 3), cutPrism(createSquare(4, 1), 0, 1), addPrism(letter, 3, 4)],
       1200,
     ],
-    ['a rim on the outline', [add(plate, 0, 3), add(plate, 3, 4), cut(createSquare(18), 3, 4)], 1276],
-    ['a brim', [add(createSquare(30), 0, 0.25), add(plate, 0.25, 3)], 1325],
+    [
+      'a rim on the outline',
+      [addPrism(plate, 0, 3), addPrism(plate, 3, 4), cutPrism(createSquare(18), 3, 4)],
+      1276,
+    ],
+    ['a brim', [addPrism(createSquare(30), 0, 0.25), addPrism(plate, 0.25, 3)], 1325],
     ['a chamfer', [createSweep('add', [chamferedPlate, 0], [plate, 1], [plate, 3])], frustumVolume + 800],
-    ['a leaning slot', [add(plate, 0, 3), createSweep('cut', [slot, 1], [{ ...slot, x: 4096 }, 3])], 1192],
+    [
+      'a leaning slot',
+      [addPrism(plate, 0, 3), createSweep('cut', [slot, 1], [{ ...slot, x: 4096 }, 3])],
+      1192,
+    ],
   ])('meshes %s as a manifold of the expected volume', (_, extrusions, expectedVolume) => {
     const mesh = runTask(meshExtrusions(extrusions));
     expect(runTask(checkMesh(mesh))).toBeNull();
@@ -71,12 +82,14 @@ describe('meshExtrusions', () => {
   });
 
   it('leaves no trace of a flush inlay in the fused solid', () => {
-    const mesh = runTask(meshExtrusions([add(plate, 0, 3), cut(letter, 2, 3), add(letter, 2, 3, 'text')]));
+    const mesh = runTask(
+      meshExtrusions([addPrism(plate, 0, 3), cutPrism(letter, 2, 3), addPrism(letter, 2, 3, 'text')]),
+    );
     expect(countTriangles(mesh)).toBe(12);
   });
 
   it('names the height of contours that cross', () => {
-    const extrusions = [add(plate, 0, 3), add(createSquare(4, 10), 3, 4)];
+    const extrusions = [addPrism(plate, 0, 3), addPrism(createSquare(4, 10), 3, 4)];
     expect(() => runTask(meshExtrusions(extrusions))).toThrow('z = 3 mm');
   });
 });

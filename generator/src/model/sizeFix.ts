@@ -29,12 +29,13 @@ function* findSize(params: DesignParams, isValid: SizeTest): Task<[number, numbe
     return [widthMm, yield* findHeight(widthMm, MAX_SIZE_MM)];
   if (!(yield* isValid(MAX_SIZE_MM, MAX_SIZE_MM))) return null;
 
-  const grow = (lengthMm: number, growthMm: number) => Math.min(MAX_SIZE_MM, Math.ceil(lengthMm) + growthMm);
+  const growLength = (lengthMm: number, growthMm: number) =>
+    Math.min(MAX_SIZE_MM, Math.ceil(lengthMm) + growthMm);
   const growthMm = yield* bisectWithTask(MAX_SIZE_MM, 0, (growth) =>
-    isValid(grow(widthMm, growth), grow(heightMm, growth)),
+    isValid(growLength(widthMm, growth), growLength(heightMm, growth)),
   );
-  const newHeightMm = yield* findHeight(grow(widthMm, growthMm), grow(heightMm, growthMm));
-  return [yield* findWidth(grow(widthMm, growthMm), newHeightMm), newHeightMm];
+  const newHeightMm = yield* findHeight(growLength(widthMm, growthMm), growLength(heightMm, growthMm));
+  return [yield* findWidth(growLength(widthMm, growthMm), newHeightMm), newHeightMm];
 }
 
 /** Returns a fix that enlarges the design until it passes `isValid`, or `undefined` if no size does. */

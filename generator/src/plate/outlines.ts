@@ -100,9 +100,9 @@ function traceHeart({ widthMm, heightMm }: OutlineParams): PointMm[] {
     Array.from({ length: segmentCount + 1 }, (_, index) => {
       const t = index / segmentCount;
       const weights = [(1 - t) ** 3, 3 * (1 - t) ** 2 * t, 3 * (1 - t) * t ** 2, t ** 3];
-      const interpolate = (axis: number) =>
+      const interpolateAxis = (axis: number) =>
         controlPoints.reduce((sum, point, pointIndex) => sum + weights[pointIndex] * point[axis], 0);
-      return { x: interpolate(0), y: interpolate(1) };
+      return { x: interpolateAxis(0), y: interpolateAxis(1) };
     }),
   );
   return mirrorRightHalf(rightHalf);

@@ -105,10 +105,10 @@ function measureSpan(edge: Edge, other: Edge, side: Side, maxWidth: number): Spa
   const offset = { x: other.start.x - start.x, y: other.start.y - start.y };
 
   // At position s along `edge`, the width is startWidth + slope * s.
-  const otherStart = dot(offset, direction);
-  const otherEnd = otherStart + other.length * dot(other.direction, direction);
-  const slope = dot(other.direction, normal) / dot(other.direction, direction);
-  const startWidth = dot(offset, normal) - slope * otherStart;
+  const otherStart = computeDot(offset, direction);
+  const otherEnd = otherStart + other.length * computeDot(other.direction, direction);
+  const slope = computeDot(other.direction, normal) / computeDot(other.direction, direction);
+  const startWidth = computeDot(offset, normal) - slope * otherStart;
 
   let from = Math.max(0, otherEnd);
   let to = Math.min(edge.length, otherStart);
@@ -131,6 +131,6 @@ function measureSpan(edge: Edge, other: Edge, side: Side, maxWidth: number): Spa
   return { edge, first: measureCrossing(from), last: measureCrossing(to) };
 }
 
-export function dot(first: Point, second: Point): number {
+export function computeDot(first: Point, second: Point): number {
   return first.x * second.x + first.y * second.y;
 }

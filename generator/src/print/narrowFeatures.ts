@@ -1,5 +1,5 @@
 import { CURVE_TOLERANCE_MM, toGridUnits } from '../geometry/grid';
-import { type Crossing, dot, type Edge, type Span } from './facingEdges';
+import { type Crossing, computeDot, type Edge, type Span } from './facingEdges';
 
 /** Edges that stay closer than this touch: only rounding separates them. */
 const CONTACT_WIDTH = toGridUnits(CURVE_TOLERANCE_MM);
@@ -90,7 +90,7 @@ function chainSpans(spans: Span[], perimeter: number, { maxWidth }: FeatureRule)
 
 /** Whether the contour turns back between `chain` and `next`, which is then on the feature's other side. */
 function isTip(chain: SpanChain, next: Crossing): boolean {
-  return dot(chain.crossings[chain.crossings.length - 1].normal, next.normal) < 0;
+  return computeDot(chain.crossings[chain.crossings.length - 1].normal, next.normal) < 0;
 }
 
 function isWedge({ crossings, minWidth }: NarrowFeature, { maxWidth }: FeatureRule): boolean {

@@ -26,11 +26,14 @@ export function listDimensionLines(model: Model, viewDirection: Vector3): Dimens
   const outer = box.clone().expandByScalar(GAP_RATIO * Math.max(size.x, size.y));
   const [nearX, farX] = direction.x >= 0 ? [outer.max.x, outer.min.x] : [outer.min.x, outer.max.x];
   const [nearY, nearEdgeY] = direction.y > 0 ? [outer.max.y, max.y] : [outer.min.y, min.y];
-  const place = (x: number, y: number, z: number) => new Vector3(x, y, z).applyMatrix4(matrix);
+  const transformPoint = (x: number, y: number, z: number) => new Vector3(x, y, z).applyMatrix4(matrix);
   return [
-    { lengthMm: size.x, segment: [place(min.x, nearY, min.z), place(max.x, nearY, min.z)] },
-    { lengthMm: size.y, segment: [place(nearX, min.y, min.z), place(nearX, max.y, min.z)] },
-    { lengthMm: size.z, segment: [place(farX, nearEdgeY, min.z), place(farX, nearEdgeY, max.z)] },
+    { lengthMm: size.x, segment: [transformPoint(min.x, nearY, min.z), transformPoint(max.x, nearY, min.z)] },
+    { lengthMm: size.y, segment: [transformPoint(nearX, min.y, min.z), transformPoint(nearX, max.y, min.z)] },
+    {
+      lengthMm: size.z,
+      segment: [transformPoint(farX, nearEdgeY, min.z), transformPoint(farX, nearEdgeY, max.z)],
+    },
   ];
 }
 

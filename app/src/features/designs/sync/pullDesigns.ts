@@ -11,7 +11,7 @@ import {
   type RemoteDesign,
 } from '../storage/designRecord';
 import type { DesignRepository } from '../storage/DesignRepository';
-import { adoptRemoteDesign, supersedes } from './reconcileDesign';
+import { adoptRemoteDesign, isSupersedingEdit } from './reconcileDesign';
 import type { SyncContext } from './SyncContext';
 
 const DOWNLOAD_CONCURRENCY = 6;
@@ -86,7 +86,7 @@ function applyDownload(repository: DesignRepository, remote: RemoteDesign): void
   if (record.pendingOperation) return;
 
   const localDesign = repository.getDesign(remote.id);
-  if (localDesign && remote.parseResult.ok && supersedes(localDesign, remote.parseResult.design)) {
+  if (localDesign && remote.parseResult.ok && isSupersedingEdit(localDesign, remote.parseResult.design)) {
     requeueLostDesign(repository, remote.id);
   } else {
     adoptRemoteDesign(repository, record, remote);

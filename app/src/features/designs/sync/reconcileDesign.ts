@@ -37,7 +37,7 @@ export function reconcileDesign(
     return null;
   }
 
-  if (record.pendingOperation === 'put' && supersedes(localDesign, remoteDesign)) {
+  if (record.pendingOperation === 'put' && isSupersedingEdit(localDesign, remoteDesign)) {
     repository.writeRecord(mergedRecord);
     return remoteDesign;
   }
@@ -78,7 +78,7 @@ export function adoptRemoteDesign(
  * Whether `local` wins a conflict with `remote`. Each version on the server is newer than the one that it
  * replaces, so this holds for a synced `local` only if the server was restored from a backup.
  */
-export function supersedes(local: Design, remote: Design): boolean {
+export function isSupersedingEdit(local: Design, remote: Design): boolean {
   return local.updatedAt > remote.updatedAt && !isSameWork(local, remote);
 }
 

@@ -74,13 +74,13 @@ export class OrbitCamera {
     this.dampingTime = DAMPING_TIMES.gesture;
   }
 
-  /** Lets the model coast on from a drag that ended at this velocity, in points per second. */
+  /** Lets the model computeFlingDistance on from a drag that ended at this velocity, in points per second. */
   fling(velocityX: number, velocityY: number): void {
     if (this.isMotionReduced) return;
-    const coast = (velocity: number) =>
+    const computeFlingDistance = (velocity: number) =>
       MathUtils.clamp(velocity, -MAX_FLING_POINTS_PER_SECOND, MAX_FLING_POINTS_PER_SECOND) *
       DAMPING_TIMES.fling;
-    this.rotateBy(coast(velocityX), coast(velocityY));
+    this.rotateBy(computeFlingDistance(velocityX), computeFlingDistance(velocityY));
     this.dampingTime = DAMPING_TIMES.fling;
   }
 

@@ -10,6 +10,7 @@ import cableTag from './cable-tag.png';
 import petTag from './pet-tag.png';
 import luggageTag from './luggage-tag.png';
 import roomKeyFob from './room-key-fob.png';
+import nameTag from './name-tag.png';
 import doorSign from './door-sign.png';
 import deskSign from './desk-sign.png';
 import houseNumber from './house-number.png';
@@ -43,6 +44,7 @@ export const TEMPLATE_THUMBNAILS = new Map([
   ['pet-tag', petTag],
   ['luggage-tag', luggageTag],
   ['room-key-fob', roomKeyFob],
+  ['name-tag', nameTag],
   ['door-sign', doorSign],
   ['desk-sign', deskSign],
   ['house-number', houseNumber],

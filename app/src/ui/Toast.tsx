@@ -104,8 +104,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.md,
-    borderWidth: 1,
-    borderColor: colors.raised,
     backgroundColor: colors.field,
     boxShadow: shadow,
   },

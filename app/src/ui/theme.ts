@@ -72,7 +72,8 @@ export const DARK_THEME: Theme = {
     accent: { label: '#FF7A55', tint: '#3A211A' },
     neutral: { label: '#A2A6B0', tint: '#282B33' },
   },
-  shadow: '0 1px 2px rgba(0, 0, 0, 0.3), 0 4px 12px rgba(0, 0, 0, 0.25)',
+  // A shadow hardly shows on a dark ground, so a light ring outlines what floats.
+  shadow: '0 0 0 1px rgba(255, 255, 255, 0.1), 0 1px 2px rgba(0, 0, 0, 0.3), 0 4px 12px rgba(0, 0, 0, 0.25)',
 };
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;

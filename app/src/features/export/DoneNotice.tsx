@@ -8,12 +8,18 @@ import type { Upload } from './ExportStore';
 
 interface DoneNoticeProps {
   title: string;
+  fileName: string;
   upload: Upload | null;
   designId: string | null;
 }
 
 /** Names the delivered file, and follows its upload if the design is saved. */
-export const DoneNotice = observer(function DoneNotice({ title, upload, designId }: DoneNoticeProps) {
+export const DoneNotice = observer(function DoneNotice({
+  title,
+  fileName,
+  upload,
+  designId,
+}: DoneNoticeProps) {
   const { library } = useStores().designs;
   useAnnouncement(title);
   if (upload && 'error' in upload) {
@@ -23,7 +29,17 @@ export const DoneNotice = observer(function DoneNotice({ title, upload, designId
   const job = upload && designId !== null ? library?.exports.getJob(designId, upload.jobId) : undefined;
   switch (job?.status) {
     case undefined:
-      return <Notice kind="success" title={title} message="Open it in your slicer to print it." />;
+      return (
+        <Notice
+          kind="success"
+          title={title}
+          message={
+            fileName.endsWith('.zip')
+              ? 'Unzip it, then open what’s inside.'
+              : 'Open it in your slicer to print it.'
+          }
+        />
+      );
     case 'waiting':
       return (
         <Notice

@@ -55,6 +55,7 @@ export const ExportFooter = observer(function ExportFooter({ store, designId }: 
       {state.status === 'done' && (
         <DoneNotice
           title={`${state.fileName} ${DONE_PHRASES[state.target]}`}
+          fileName={state.fileName}
           upload={store.upload}
           designId={designId}
         />

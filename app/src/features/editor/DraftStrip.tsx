@@ -42,6 +42,7 @@ const DraftCard = observer(function DraftCard({ draft, width }: { draft: Draft; 
   const { templateId, params } = draft.content;
   const name = draft.savedDesign?.name ?? findTemplate(templateId)?.name;
   const title = params.text.trim().replace(/\s+/g, ' ') || 'No text yet';
+  const detail = [name, 'Unsaved'].filter(Boolean).join(' · ');
 
   function continueDraft() {
     editor.openDraft(draft);
@@ -58,7 +59,11 @@ const DraftCard = observer(function DraftCard({ draft, width }: { draft: Draft; 
 
   return (
     <View style={[styles.card, { width }]}>
-      <Touchable aria-label={`Continue draft: ${title}`} onPress={continueDraft} style={styles.body}>
+      <Touchable
+        aria-label={`Continue your draft: ${title}, ${detail}`}
+        onPress={continueDraft}
+        style={styles.body}
+      >
         <DraftThumbnail draft={draft} style={styles.thumbnail} />
         <View style={styles.texts}>
           <Text variant="tag" color="accent">
@@ -68,7 +73,7 @@ const DraftCard = observer(function DraftCard({ draft, width }: { draft: Draft; 
             {title}
           </Text>
           <Text variant="caption" color="secondary" numberOfLines={1}>
-            {[name, 'Unsaved'].filter(Boolean).join(' · ')}
+            {detail}
           </Text>
         </View>
       </Touchable>

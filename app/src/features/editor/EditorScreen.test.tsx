@@ -188,7 +188,7 @@ describe('drafts', () => {
     await press('button', 'Name plate');
     await press('button', 'Back');
 
-    await press('button', 'Continue draft: Grandad');
+    await press('button', /^Continue your draft: Grandad,/);
 
     expect(screen.getByLabelText('Label text')).toHaveDisplayValue('Grandad');
   });
@@ -198,11 +198,11 @@ describe('drafts', () => {
     await enterText('Label text', 'Grandad');
     await press('button', 'Back');
     await press('button', 'Discard draft: Grandad');
-    expect(screen.queryByRole('button', { name: 'Continue draft: Grandad' })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Continue your draft: Grandad,/ })).toBeNull();
 
     await press('button', 'Undo');
 
-    expect(screen.getByRole('button', { name: 'Continue draft: Grandad' })).toBeVisible();
+    expect(screen.getByRole('button', { name: /^Continue your draft: Grandad,/ })).toBeVisible();
   });
 
   it('goes to the Gallery if there is nothing to open', async () => {

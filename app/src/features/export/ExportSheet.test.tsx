@@ -173,3 +173,23 @@ describe('a saved design', () => {
     expect(screen.getByText('This file is no longer in your account')).toBeOnTheScreen();
   });
 });
+
+describe('the one-nozzle preview', () => {
+  test('shows the model in the colours of the filament change', async () => {
+    await openSheet();
+
+    await press('button', 'One-nozzle preview');
+
+    expect(screen.getByLabelText('The model in the colours that one nozzle prints')).toBeOnTheScreen();
+  });
+
+  test('gives way to the formats when the sheet is opened again', async () => {
+    await openSheet();
+    await press('button', 'One-nozzle preview');
+    await press('button', 'Close');
+
+    await openExportSheet();
+
+    expect(screen.getByRole('radio', { name: /^STL/ })).toBeOnTheScreen();
+  });
+});

@@ -22,5 +22,5 @@ test('after an error in the Editor, "Try again" opens the Gallery with the draft
   fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
   errorLog.mockRestore();
 
-  expect(await screen.findByRole('button', { name: 'Continue draft: 1 2 3 4 5 6 7' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: /^Continue your draft: 1 2 3 4 5 6 7,/ })).toBeVisible();
 });

@@ -1,9 +1,10 @@
 import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import type { Browser, Page } from 'playwright-core';
+import type { Browser } from 'playwright-core';
 import { launchChromium } from '../lib/browser/launchChromium';
 import { openPage } from '../lib/browser/openPage';
 import { serveStandInApp } from '../lib/browser/serveStandInApp';
+import { overrideFontScale, scaleText } from './largeText';
 import type { Scenario } from './scenario';
 import { SCENARIOS } from './scenarios';
 import { VARIANTS, type Variant } from './variants';
@@ -11,21 +12,6 @@ import { VARIANTS, type Variant } from './variants';
 const USAGE = 'Usage: npm run screenshots -- OUTPUT_DIRECTORY [--filter NAME_PATTERN] [--variant NAME]...';
 /** Longer than the transitions of screens, sheets and the camera. */
 const SETTLE_DURATION_MS = 900;
-
-/** Imitates the system's text size setting, which react-native-web does not read. */
-async function scaleText(page: Page, fontScale: number): Promise<void> {
-  await page.evaluate((scale) => {
-    const textElements = [...document.querySelectorAll<HTMLElement>('[dir="auto"]')];
-    const sizes = textElements.map((element) => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontSize, lineHeight };
-    });
-    for (const { element, fontSize, lineHeight } of sizes) {
-      element.style.fontSize = `calc(${fontSize} * ${scale})`;
-      element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
-    }
-  }, fontScale);
-}
 
 /** Writes the picture even if the scenario fails, since it shows where the scenario stopped. */
 async function captureScenario(
@@ -42,10 +28,17 @@ async function captureScenario(
   try {
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.safeAreaInsets ?? {} });
+    if (variant.fontScale) {
+      await overrideFontScale(page.context(), variant.fontScale);
+      await page.reload();
+    }
     await page.getByRole('button').first().waitFor();
     await scenario.run?.(page);
-    if (variant.fontScale) await scaleText(page, variant.fontScale);
     await page.waitForTimeout(SETTLE_DURATION_MS);
+    if (variant.fontScale) {
+      await scaleText(page, variant.fontScale);
+      await page.waitForTimeout(SETTLE_DURATION_MS);
+    }
   } finally {
     await page.screenshot({ path: outputPath });
     await page.context().close();

@@ -20,7 +20,7 @@ const SAMPLES = [
   { name: 'Anna’s keys', templateId: 'keychain', ageHours: 1.5 },
   { name: 'Basil for the kitchen window', templateId: 'plant-label', ageHours: 26 },
   { name: 'Café Wi-Fi', templateId: 'wifi-stand', ageHours: 75 },
-  { name: 'Office door', templateId: 'braille-door-sign', ageHours: 150 },
+  { name: 'Kitchen door', templateId: 'braille-door-sign', ageHours: 150 },
   { name: 'Milo', templateId: 'pet-tag', ageHours: 320 },
   { name: 'Brick shelf', templateId: 'brick-label', ageHours: 900 },
 ];

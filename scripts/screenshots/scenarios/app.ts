@@ -1,7 +1,23 @@
+import { readFileSync } from 'node:fs';
 import { pressButton } from '../../lib/browser/userActions';
 import type { Scenario } from '../scenario';
 
+function readAssetUrl(fileName: string): string {
+  return `data:image/png;base64,${readFileSync(new URL(`../../../app/assets/${fileName}`, import.meta.url), 'base64')}`;
+}
+
 export const appScenarios: Scenario[] = [
+  {
+    // A browser has neither, so this draws their assets on the app's background.
+    name: 'app-splash-and-icon',
+    run: (page) =>
+      page.setContent(`
+        <body style="margin: 0; height: 100vh; display: grid; place-items: center; color-scheme: light dark;
+            background: light-dark(#F7F6F3, #111216)">
+          <img src="${readAssetUrl('splash.png')}" width="180">
+          <img src="${readAssetUrl('icon.png')}" width="120" style="border-radius: 27px">
+        </body>`),
+  },
   { name: 'app-unknown-link', path: '/no/such/screen' },
   {
     name: 'app-unexpected-error',

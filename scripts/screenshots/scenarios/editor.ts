@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
+import { TWO_DEVICES_EMAIL } from '../../../dev/standIns/FaultInjectingFileStore';
 import { TEST_EMAILS } from '../../../test/standIns/StubAuthClient';
-import { fillField, pressButton, signIn } from '../../lib/browser/userActions';
+import { fillField, pressButton, selectTab, signIn } from '../../lib/browser/userActions';
 import type { Scenario } from '../scenario';
 
 const FONT_FILES = /\.(otf|ttf)\b/;
@@ -21,11 +22,17 @@ async function stallFonts(page: Page): Promise<void> {
   await page.route(FONT_FILES, () => undefined);
 }
 
-async function openNameSheet(page: Page): Promise<void> {
+async function openNameSheet(page: Page, email = TEST_EMAILS.maker): Promise<void> {
   await openTemplate(page, 'Name plate');
   await pressButton(page, 'Save');
-  await signIn(page, TEST_EMAILS.maker);
+  await signIn(page, email);
   await fillField(page, 'Name', 'Desk sign');
+}
+
+async function saveDesign(page: Page, email?: string): Promise<void> {
+  await openNameSheet(page, email);
+  await pressButton(page, 'Save design');
+  await page.getByText('Saved', { exact: true }).waitFor();
 }
 
 async function thinLetters(page: Page): Promise<void> {
@@ -131,13 +138,53 @@ export const editorScenarios: Scenario[] = [
     true,
   ),
   { name: 'editor-naming', run: openNameSheet },
+  { name: 'editor-saved', run: saveDesign },
   {
-    name: 'editor-saved',
+    name: 'editor-remote-update',
     async run(page) {
-      await openNameSheet(page);
-      await pressButton(page, 'Save design');
+      await saveDesign(page, TWO_DEVICES_EMAIL);
+      await page.getByText('Updated from another device').waitFor();
     },
   },
+  {
+    name: 'editor-remote-conflict',
+    async run(page) {
+      await openNameSheet(page, TWO_DEVICES_EMAIL);
+      await page.context().setOffline(true);
+      await pressButton(page, 'Save design');
+      await page.getByRole('dialog').waitFor({ state: 'detached' });
+      await typeText(page, 'Desk 5');
+      await page.context().setOffline(false);
+      await page.getByText('Also changed on another device').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'editor-design-deleted',
+    async run(page) {
+      await saveDesign(page);
+      await pressButton(page, 'Back');
+      await selectTab(page, 'My Designs');
+      await pressButton(page, /^Desk sign,/);
+      await page.goBack();
+      await pressButton(page, 'More actions for Desk sign');
+      await pressButton(page, 'Delete');
+      await pressButton(page, 'Delete design');
+      await page.goForward();
+      await page.getByText('Deleted from My Designs').waitFor();
+    },
+  },
+  defineScenario('draft-failed', 'Keychain', async (page) => {
+    await page.evaluate(
+      'Storage.prototype.setItem = () => { throw new Error("The disk is full"); }; undefined',
+    );
+    await typeText(page, 'Annabel');
+    await page.getByText('Your draft can’t be kept').scrollIntoViewIfNeeded();
+  }),
+  defineScenario('build-failed', 'Keychain', async (page) => {
+    await page.route(FONT_FILES, (route) => route.abort());
+    await typeText(page, 'Anna 安娜');
+    await page.getByText('The model couldn’t be built').waitFor();
+  }),
   defineScenario('offline', 'Keychain', async (page) => {
     await page.waitForLoadState('networkidle');
     await page.context().setOffline(true);
@@ -160,6 +207,11 @@ export const editorScenarios: Scenario[] = [
         await typeText(page, text);
         await pressButton(page, 'Back');
       }
+      await page
+        .getByRole('button', { name: /^Continue your draft: Grandad,/ })
+        .locator('img')
+        .first()
+        .waitFor({ state: 'attached' });
     },
   },
 ];

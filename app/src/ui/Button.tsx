@@ -50,7 +50,11 @@ export function Button({
   'aria-label': accessibleName = label,
 }: ButtonProps) {
   const theme = useTheme();
-  const { backgroundColor, labelColor } = getButtonColors(theme, variant, tone);
+  // Fading a filled button would make its label illegible, and the label may say why it is disabled.
+  const isGrayedOut = disabled && (variant === 'primary' || variant === 'danger');
+  const { backgroundColor, labelColor } = isGrayedOut
+    ? { backgroundColor: theme.colors.divider, labelColor: theme.colors.secondaryText }
+    : getButtonColors(theme, variant, tone);
   const isSmall = size === 'small';
   return (
     <Touchable
@@ -58,7 +62,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={onPress}
-      style={[styles.touchArea, disabled && styles.disabled, style]}
+      style={[styles.touchArea, disabled && !isGrayedOut && styles.disabled, style]}
     >
       <View
         style={[

@@ -1,14 +1,14 @@
 import { LIMITS, MAX_CHARACTER_COUNT } from '@label-designer/generator/design/limits';
 import { screen } from '@testing-library/react-native';
-import { enterText, openEditor, press } from '../support/editorActions';
+import { enterText, openEditor, pressControl } from '../support/editorActions';
 
 test('acceptance check 5: 120 characters on the smallest plant label are too long, and the model stays', async () => {
   const { surface } = await openEditor('Plant label');
   await enterText('Label text', 'I');
-  await press('button', /^Shape/);
+  await pressControl('button', /^Shape/);
   await enterText('Width in mm', String(LIMITS.widthMm.min));
   await enterText('Height in mm', String(LIMITS.heightMm.min));
-  await press('button', /^Text/);
+  await pressControl('button', /^Text/);
   const validModel = surface.getModel();
   expect(validModel.params).toMatchObject({ widthMm: 10, heightMm: 10, autoFit: true });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { readArchiveTexts } from '../generator/exportModel';
 import { createMakerServices } from '../support/designActions';
-import { openEditor, press } from '../support/editorActions';
+import { openEditor, pressControl } from '../support/editorActions';
 import { exportFile, openExportSheet } from '../support/exportActions';
 
 test('check 7, export formats: 3MF has 3 objects with 3 colours, and STL says "colours not included"', async () => {
@@ -11,7 +11,7 @@ test('check 7, export formats: 3MF has 3 objects with 3 colours, and STL says "c
   expect(new Set(designColors).size).toBe(3);
   await openExportSheet();
 
-  await press('radio', /^3MF/);
+  await pressControl('radio', /^3MF/);
   await exportFile();
 
   const modelXml = readArchiveTexts(services.fileDelivery.deliveries[0].file.bytes)['3D/3dmodel.model'];
@@ -23,7 +23,7 @@ test('check 7, export formats: 3MF has 3 objects with 3 colours, and STL says "c
   expect(modelXml.match(/<mesh>/g)).toHaveLength(3);
   expect(objectColors).toEqual(designColors);
 
-  await press('radio', /^STL/);
+  await pressControl('radio', /^STL/);
   await exportFile();
 
   expect(screen.getByRole('radio', { name: /colours not included/, checked: true })).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { TEST_EMAILS, TEST_PASSWORD } from '../standIns/StubAuthClient';
-import { enterText, openEditor, press } from '../support/editorActions';
+import { enterText, openEditor, pressControl } from '../support/editorActions';
 import { exportFile } from '../support/exportActions';
 
 // Every element is found by its role or its accessible name, as VoiceOver and TalkBack find it.
@@ -10,18 +10,18 @@ test('a screen reader alone can make, check and export a Braille tag', async () 
 
   await enterText('Label text', 'Tea ☕');
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expect.stringContaining('☕'));
-  await press('button', /^Remove/);
+  await pressControl('button', /^Remove/);
   await enterText('Label text', 'Tea 2');
 
   expect(screen.getByRole('img', { name: 'Braille, 7 cells: ⠠⠞⠑⠁⠀⠼⠃' })).toBeVisible();
   expect(screen.getByRole('img', { name: /Tea 2/ })).toBeVisible();
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Ready to print');
 
-  await press('button', 'Export');
+  await pressControl('button', 'Export');
   await enterText('Email', TEST_EMAILS.maker);
   await enterText('Password', TEST_PASSWORD);
-  await press('button', 'Sign in');
-  await press('radio', /^STL/);
+  await pressControl('button', 'Sign in');
+  await pressControl('radio', /^STL/);
   await exportFile();
 
   expect(screen.getByRole('status', { name: /Tea-2\.stl/ })).toBeVisible();

@@ -8,7 +8,7 @@ export async function advanceTime(durationMs = SETTLE_DURATION_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function press(role, name) {
+export async function pressControl(role, name) {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime();
 }
@@ -23,7 +23,7 @@ export async function enterText(label, text) {
 /** Starts the app, opens a template from the Gallery, and waits for its print check. */
 export async function openEditor(templateName, options?) {
   const app = await renderApp(options);
-  await press('button', templateName);
+  await pressControl('button', templateName);
   await screen.findByRole('button', { name: 'Ready to print' }, { timeout: 60_000 });
   return app;
 }

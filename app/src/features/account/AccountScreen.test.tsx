@@ -7,7 +7,7 @@ import {
   setOnline,
   signInAs,
 } from '../../../../test/support/designActions';
-import { advanceTime, enterText, press } from '../../../../test/support/editorActions';
+import { advanceTime, enterText, pressControl } from '../../../../test/support/editorActions';
 import { renderApp } from '../../../../test/support/renderApp';
 
 const TIMEOUT = new ApiError('timeout', 'No response');
@@ -30,13 +30,13 @@ describe('Sign out', () => {
     const app = await openAccount();
     await setOnline(app.services, false);
     act(() => void app.stores.designs.library.duplicateDesign('design-1'));
-    await press('button', 'Sign out');
+    await pressControl('button', 'Sign out');
     return app;
   }
 
   test('is immediate when everything has synced', async () => {
     await openAccount();
-    await press('button', 'Sign out');
+    await pressControl('button', 'Sign out');
     expect(screen.getByText('You’re not signed in')).toBeVisible();
   });
 
@@ -47,7 +47,7 @@ describe('Sign out', () => {
 
   test('keeps an unsynced save for the user’s return', async () => {
     const { services, session } = await requestSignOutWithUnsyncedSave();
-    await press('button', 'Sign out anyway');
+    await pressControl('button', 'Sign out anyway');
     await setOnline(services, true);
     await signInAs(session.email);
     expect(await screen.findByText('3 designs · all synced')).toBeVisible();
@@ -57,7 +57,7 @@ describe('Sign out', () => {
 describe('account deletion', () => {
   test('needs the word DELETE', async () => {
     await openAccount();
-    await press('button', 'Delete my account and data');
+    await pressControl('button', 'Delete my account and data');
     await enterText('Type DELETE to confirm', 'DELET');
     expect(screen.getByRole('button', { name: 'Delete my account and data', disabled: true })).toBeVisible();
   });
@@ -94,7 +94,7 @@ describe('account deletion', () => {
     await openAccount();
     await deleteAccount();
     await signInAs(TEST_EMAILS.second);
-    await press('button', 'Sign out');
+    await pressControl('button', 'Sign out');
     expect(screen.queryByText('Your account has been deleted')).toBeNull();
   });
 
@@ -104,7 +104,7 @@ describe('account deletion', () => {
     await deleteAccount();
     await act(() => stores.session.signOut());
     await signInAs(TEST_EMAILS.second);
-    await press('button', 'Delete my account and data');
+    await pressControl('button', 'Delete my account and data');
     expect(screen.queryByText('Deletion didn’t finish')).toBeNull();
   });
 
@@ -124,7 +124,7 @@ describe('account deletion', () => {
     jest.spyOn(services.fileStore, 'deleteFiles').mockRejectedValueOnce(TIMEOUT);
     await deleteAccount();
     act(() => void stores.designs.library.duplicateDesign('design-1'));
-    await press('button', 'Keep my account');
+    await pressControl('button', 'Keep my account');
     expect(await screen.findByText('3 designs · all synced')).toBeVisible();
   });
 

@@ -3,7 +3,7 @@ import { unzipSync } from 'fflate';
 import { InMemoryFilePicker } from '../../../../dev/standIns/InMemoryFilePicker';
 import { seedSignedInUser } from '../../../../test/standIns/seedSignedInUser';
 import { createTestServices } from '../../../../test/support/createTestServices';
-import { advanceTime, enterText, press } from '../../../../test/support/editorActions';
+import { advanceTime, enterText, pressControl } from '../../../../test/support/editorActions';
 import { renderApp } from '../../../../test/support/renderApp';
 
 const BUILD_WAIT = { timeout: 60_000 };
@@ -11,15 +11,15 @@ const LONG_NAME = 'W'.repeat(40);
 
 async function openBatch(services?, templateName = /^Name plate/) {
   const app = await renderApp({ services });
-  await press('button', templateName);
-  await press('button', /^Make many/);
+  await pressControl('button', templateName);
+  await pressControl('button', /^Make many/);
   return app;
 }
 
 async function enterList(listText, services?) {
   const app = await openBatch(services);
   await enterText('Type or paste your list', listText);
-  await press('button', 'Continue');
+  await pressControl('button', 'Continue');
   await screen.findByText(/mm letters/, {}, BUILD_WAIT);
   return app;
 }
@@ -28,11 +28,11 @@ async function openFile(content) {
   const filePicker = new InMemoryFilePicker();
   filePicker.fileBytes = Buffer.from(content, 'latin1');
   await openBatch({ filePicker });
-  await press('button', 'Open a CSV or text file');
+  await pressControl('button', 'Open a CSV or text file');
 }
 
 async function arrangeLabels() {
-  await press('button', /^Arrange/);
+  await pressControl('button', /^Arrange/);
   await screen.findByLabelText(/^A print bed with/, {}, BUILD_WAIT);
 }
 
@@ -43,17 +43,17 @@ function readFirstLines() {
 describe('the source of a list', () => {
   test('a numbered range gives a row for each number', async () => {
     await openBatch();
-    await press('radio', 'Numbered');
+    await pressControl('radio', 'Numbered');
     await enterText('To', '3');
-    await press('button', 'Continue');
+    await pressControl('button', 'Continue');
     expect(readFirstLines()).toEqual(['Table 1', 'Table 2', 'Table 3']);
   });
 
   test('a numbered range on a QR design gives each label its own code', async () => {
     await openBatch(undefined, /^QR code stand/);
-    await press('radio', 'Numbered');
+    await pressControl('radio', 'Numbered');
     await enterText('Link before the number', 'table-');
-    await press('button', 'Continue');
+    await pressControl('button', 'Continue');
     expect(screen.getByLabelText('Row 2, QR code')).toHaveDisplayValue('table-2');
   });
 
@@ -71,7 +71,7 @@ describe('the source of a list', () => {
   test('a list over the limit is refused and stays in the field', async () => {
     await openBatch();
     await enterText('Type or paste your list', 'Ada\n'.repeat(1001));
-    await press('button', 'Continue');
+    await pressControl('button', 'Continue');
     expect(screen.getByText(/up to 1,000 labels/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Type or paste your list').props.value).toHaveLength(4004);
   });
@@ -79,8 +79,8 @@ describe('the source of a list', () => {
   test('typed text is still there after a visit to the Editor', async () => {
     await openBatch();
     await enterText('Type or paste your list', 'Ada');
-    await press('button', 'Back');
-    await press('button', /^Make many/);
+    await pressControl('button', 'Back');
+    await pressControl('button', /^Make many/);
     expect(screen.getByLabelText('Type or paste your list')).toHaveDisplayValue('Ada');
   });
 });
@@ -94,7 +94,7 @@ describe('the rows', () => {
 
   test('a row stays under the error filter once it is corrected in place', async () => {
     await enterList(`Ada\n${LONG_NAME}`);
-    await press('radio', '1 to fix');
+    await pressControl('radio', '1 to fix');
     await enterText('Row 2, Line 1', 'Wren');
     expect(await screen.findByRole('button', { name: 'Arrange 2 labels' }, BUILD_WAIT)).toBeEnabled();
     expect(readFirstLines()).toEqual(['Wren']);
@@ -102,8 +102,8 @@ describe('the rows', () => {
 
   test('every row stays in view during an edit after a fix has emptied the error filter', async () => {
     await enterList('Ada\nMaximiliane Alexandra Featherstonehaugh');
-    await press('radio', '1 to fix');
-    await press('button', 'Wrap the text to fit');
+    await pressControl('radio', '1 to fix');
+    await pressControl('button', 'Wrap the text to fit');
     await screen.findByRole('button', { name: 'Arrange 2 labels' }, BUILD_WAIT);
     await enterText('Row 1, Line 1', 'Bo');
     expect(readFirstLines()).toHaveLength(2);
@@ -117,31 +117,31 @@ describe('the rows', () => {
 
   test('duplicates are removed on request', async () => {
     await enterList('Ada\nBo\nada');
-    await press('radio', '1 duplicate');
-    await press('button', 'Remove duplicates');
+    await pressControl('radio', '1 duplicate');
+    await pressControl('button', 'Remove duplicates');
     expect(readFirstLines()).toEqual(['Ada', 'Bo']);
   });
 
   test('Undo puts a removed row back', async () => {
     await enterList('Ada\nBo\nCleo');
-    await press('button', 'Remove row 2');
-    await press('button', 'Undo');
+    await pressControl('button', 'Remove row 2');
+    await pressControl('button', 'Undo');
     expect(readFirstLines()).toEqual(['Ada', 'Bo', 'Cleo']);
   });
 
   test('a header becomes a label when the user says that it is none', async () => {
     await enterList('Name\nAda');
-    await press('button', /^Columns/);
-    await press('switch', 'The first row is a header');
-    await press('button', 'Done');
+    await pressControl('button', /^Columns/);
+    await pressControl('switch', 'The first row is a header');
+    await pressControl('button', 'Done');
     expect(readFirstLines()).toEqual(['Name', 'Ada']);
   });
 
   test('a column can be mapped to the quantity', async () => {
     await enterList('Ada,4');
-    await press('button', /^Columns/);
+    await pressControl('button', /^Columns/);
     fireEvent.press(screen.getAllByRole('radio', { name: 'Quantity' })[1]);
-    await press('button', 'Done');
+    await pressControl('button', 'Done');
     expect(screen.getByText('4 labels')).toBeOnTheScreen();
   });
 
@@ -149,7 +149,7 @@ describe('the rows', () => {
     const { services } = await enterList('Ada\nBo');
     screen.unmount();
     await renderApp({ services, initialUrl: '/editor' });
-    await press('button', /^Make many/);
+    await pressControl('button', /^Make many/);
     expect(readFirstLines()).toEqual(['Ada', 'Bo']);
   });
 });
@@ -161,7 +161,7 @@ describe('the beds', () => {
     const { stores } = await enterList('Ada\nBo\nCleo\nDara');
     act(() => stores.printer.update(SMALL_BED));
     await arrangeLabels();
-    await press('button', 'Next bed');
+    await pressControl('button', 'Next bed');
     expect(await screen.findByLabelText('A print bed with 1 label, Dara', {}, BUILD_WAIT)).toBeOnTheScreen();
   });
 
@@ -177,7 +177,7 @@ describe('the beds', () => {
   test('Export sends a guest to Sign-in', async () => {
     await enterList('Ada');
     await arrangeLabels();
-    await press('button', 'Export');
+    await pressControl('button', 'Export');
     expect(screen).toHavePathname('/sign-in');
   });
 
@@ -188,8 +188,8 @@ describe('the beds', () => {
     act(() => stores.printer.update(SMALL_BED));
     await arrangeLabels();
 
-    await press('button', 'Export');
-    await press('button', 'Save to device / Share');
+    await pressControl('button', 'Export');
+    await pressControl('button', 'Save to device / Share');
     await screen.findByText(/is ready/, {}, BUILD_WAIT);
 
     const [{ file }] = services.fileDelivery.deliveries;

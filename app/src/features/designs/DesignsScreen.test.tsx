@@ -9,7 +9,7 @@ import {
   setOnline,
   signInAs,
 } from '../../../../test/support/designActions';
-import { advanceTime, enterText, press } from '../../../../test/support/editorActions';
+import { advanceTime, enterText, pressControl } from '../../../../test/support/editorActions';
 import { renderApp } from '../../../../test/support/renderApp';
 import { PIXEL_PNG } from '../../../../test/sync/createTestLibrary';
 import { createNumberedDesigns, putServerDesigns } from '../../../../test/sync/numberedDesigns';
@@ -56,7 +56,7 @@ test('the first load does not claim that the list is empty', async () => {
 test('a failed first load can be tried again', async () => {
   const { services } = await openMyDesigns(1, ({ services }) => void rejectRequests(services, 'listFiles'));
   services.fileStore.listFiles.mockRestore();
-  await press('button', 'Try again');
+  await pressControl('button', 'Try again');
   expect(listRowNames()).toEqual(['Design 1']);
 });
 
@@ -91,7 +91,7 @@ test('search narrows the list', async () => {
 
 test('tapping a design opens it in the Editor', async () => {
   await openMyDesigns(1);
-  await press('button', /^Design 1,/);
+  await pressControl('button', /^Design 1,/);
   expect(await screen.findByLabelText('Label text')).toHaveDisplayValue('Desk 1');
 });
 
@@ -99,7 +99,7 @@ test('Rename changes the name', async () => {
   await openMyDesigns(1);
   await chooseDesignAction('Design 1', 'Rename');
   await enterText('Name', 'Front door');
-  await press('button', 'Save name');
+  await pressControl('button', 'Save name');
   expect(listRowNames()).toEqual(['Front door']);
 });
 
@@ -107,7 +107,7 @@ test('Rename refuses an empty name', async () => {
   await openMyDesigns(1);
   await chooseDesignAction('Design 1', 'Rename');
   await enterText('Name', ' ');
-  await press('button', 'Save name');
+  await pressControl('button', 'Save name');
   expect(screen.getByText('Give your design a name')).toBeVisible();
 });
 
@@ -122,7 +122,7 @@ test('a screen reader can duplicate a design from its row', async () => {
 test('the swipe action Delete asks first', async () => {
   await openMyDesigns(1);
   fireEvent.press(screen.getByText('Delete', { includeHiddenElements: true }));
-  await press('button', 'Keep it');
+  await pressControl('button', 'Keep it');
   expect(listRowNames()).toEqual(['Design 1']);
 });
 
@@ -131,7 +131,7 @@ test('Retry syncs a design that failed', async () => {
   const putFile = rejectRequests(services, 'putFile');
   await chooseDesignAction('Design 1', 'Duplicate');
   putFile.mockRestore();
-  await press('button', 'Retry syncing Design 1 (copy)');
+  await pressControl('button', 'Retry syncing Design 1 (copy)');
   expect(screen.getByRole('button', { name: /^Design 1 \(copy\),.*Synced$/ })).toBeVisible();
 });
 

@@ -3,7 +3,7 @@ import { spy } from 'mobx';
 import { AccessibilityInfo } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { createTestServices } from '../../../../test/support/createTestServices';
-import { enterText, openEditor, press } from '../../../../test/support/editorActions';
+import { enterText, openEditor, pressControl } from '../../../../test/support/editorActions';
 import { renderApp } from '../../../../test/support/renderApp';
 
 const LONG_TEXT = 'Basil, sown on the third of April, water every second morning';
@@ -29,9 +29,9 @@ describe('editing', () => {
     const { surface } = await openEditor('Name plate');
     await enterText('Label text', 'Reception');
 
-    await press('button', 'Undo');
+    await pressControl('button', 'Undo');
     expect(screen.getByLabelText('Label text')).toHaveDisplayValue('Desk 4');
-    await press('button', 'Redo');
+    await pressControl('button', 'Redo');
     expect(surface.getModel().params.text).toBe('Reception');
   });
 
@@ -40,16 +40,16 @@ describe('editing', () => {
     const selection = { start: 4, end: 4 };
     fireEvent(screen.getByLabelText('Label text'), 'selectionChange', { nativeEvent: { selection } });
 
-    await press('button', 'Add an icon');
+    await pressControl('button', 'Add an icon');
     await enterText('Search icons', 'sunflower');
-    await press('button', 'Sunflower');
+    await pressControl('button', 'Sunflower');
 
     expect(screen.getByLabelText('Label text')).toHaveDisplayValue('Desk🌻 4');
   });
 
   it('sizes a brick in whole studs', async () => {
     const { surface } = await openEditor('Brick label');
-    await press('button', /^Shape/);
+    await pressControl('button', /^Shape/);
     await enterText('Width in studs', '8');
     expect(surface.getModel().params.widthMm).toBe(63.8);
   });
@@ -62,14 +62,14 @@ describe('editing', () => {
 
   it('disables the other shapes if the shape is locked, and says so', async () => {
     await openEditor('Brick label');
-    await press('button', /^Shape/);
+    await pressControl('button', /^Shape/);
     expect(screen.getByRole('radio', { name: 'Oval' })).toBeDisabled();
     expect(screen.getByText('The shape is fixed in this design.')).toBeVisible();
   });
 
   it('disables an incompatible mounting, with the reason', async () => {
     await openEditor('Name plate');
-    await press('button', /^Mounting/);
+    await pressControl('button', /^Mounting/);
     expect(screen.getByRole('radio', { name: 'Studs' })).toBeDisabled();
     expect(screen.getByText('Studs need the Brick shape')).toBeVisible();
   });
@@ -83,8 +83,8 @@ describe('editing', () => {
   it('keeps the colour, and explains, if a hex code is invalid', async () => {
     const { surface } = await openEditor('Name plate');
     const { colors } = surface.getModel().params;
-    await press('button', /^Colours/);
-    await press('button', 'Custom colour');
+    await pressControl('button', /^Colours/);
+    await pressControl('button', 'Custom colour');
 
     await enterText('Hex code', '#12XY');
 
@@ -118,7 +118,7 @@ describe('errors and warnings', () => {
     const { surface } = await openEditor('Name plate');
     await enterText('Label text', 'Hauptbahnhofsvorsteherin');
 
-    await press('button', /^Resize to/);
+    await pressControl('button', /^Resize to/);
 
     expect(screen.queryByRole('alert')).toBeNull();
     expect(surface.getModel().params.text).toBe('Hauptbahnhofsvorsteherin');
@@ -126,7 +126,7 @@ describe('errors and warnings', () => {
 
   it('shows an error whose section is closed, and marks the section', async () => {
     await openEditor('Name plate');
-    await press('button', /^Shape/);
+    await pressControl('button', /^Shape/);
 
     await enterText('Width in mm', '30');
 
@@ -136,22 +136,22 @@ describe('errors and warnings', () => {
 
   it('shows an error whose control is collapsed', async () => {
     await openEditor('Name plate');
-    await press('button', 'Spacing, depth and position');
+    await pressControl('button', 'Spacing, depth and position');
     await enterText('Relief in mm', '9');
 
-    await press('button', 'Spacing, depth and position');
+    await pressControl('button', 'Spacing, depth and position');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/0\.4.*5/);
   });
 
   it('lists a warning with a fix that makes the design ready', async () => {
     const { stores } = await openEditor('Name plate');
-    await press('button', /^Colours/);
-    await press('radio', 'Navy');
+    await pressControl('button', /^Colours/);
+    await pressControl('radio', 'Navy');
     expect(screen.getByRole('button', { name: 'Export' })).toBeEnabled();
 
-    await press('button', '1 thing to check');
-    await press('button', stores.editor.document.printCheck.warnings[0].fix.label);
+    await pressControl('button', '1 thing to check');
+    await pressControl('button', stores.editor.document.printCheck.warnings[0].fix.label);
 
     expect(await screen.findByRole('heading', { name: 'Ready to print' })).toBeVisible();
   });
@@ -161,10 +161,10 @@ describe('errors and warnings', () => {
     const { fontFiles } = createTestServices();
     const readFontFile = jest.fn().mockRejectedValue(new Error('The file is unreadable'));
     const { surface } = await renderApp({ services: { fontFiles: { readFontFile } } });
-    await press('button', 'Name plate');
+    await pressControl('button', 'Name plate');
     readFontFile.mockImplementation(fontFiles.readFontFile);
 
-    await press('button', 'Try again');
+    await pressControl('button', 'Try again');
 
     expect(surface.getModel().params.text).toBe('Desk 4');
   });
@@ -184,11 +184,11 @@ describe('drafts', () => {
   it('continues a draft from the Gallery after another template was opened', async () => {
     await openEditor('Keychain');
     await enterText('Label text', 'Grandad');
-    await press('button', 'Back');
-    await press('button', 'Name plate');
-    await press('button', 'Back');
+    await pressControl('button', 'Back');
+    await pressControl('button', 'Name plate');
+    await pressControl('button', 'Back');
 
-    await press('button', /^Continue your draft: Grandad,/);
+    await pressControl('button', /^Continue your draft: Grandad,/);
 
     expect(screen.getByLabelText('Label text')).toHaveDisplayValue('Grandad');
   });
@@ -196,11 +196,11 @@ describe('drafts', () => {
   it('can undo the discarding of a draft', async () => {
     await openEditor('Keychain');
     await enterText('Label text', 'Grandad');
-    await press('button', 'Back');
-    await press('button', 'Discard draft: Grandad');
+    await pressControl('button', 'Back');
+    await pressControl('button', 'Discard draft: Grandad');
     expect(screen.queryByRole('button', { name: /^Continue your draft: Grandad,/ })).toBeNull();
 
-    await press('button', 'Undo');
+    await pressControl('button', 'Undo');
 
     expect(screen.getByRole('button', { name: /^Continue your draft: Grandad,/ })).toBeVisible();
   });

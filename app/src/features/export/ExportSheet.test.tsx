@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { InMemoryFileDelivery } from '../../../../dev/standIns/InMemoryFileDelivery';
 import { readArchiveTexts } from '../../../../test/generator/exportModel';
 import { createMakerServices, setOnline } from '../../../../test/support/designActions';
-import { advanceTime, enterText, openEditor, press } from '../../../../test/support/editorActions';
+import { advanceTime, enterText, openEditor, pressControl } from '../../../../test/support/editorActions';
 import { exportFile, openExportSheet } from '../../../../test/support/exportActions';
 import { PrinterStore } from '../printer/PrinterStore';
 import { formatFileSize } from './formatQuantities';
@@ -22,9 +22,9 @@ async function openSheet(templateName?, serviceOverrides?) {
 
 async function openSheetOfSavedDesign() {
   const app = await openMakerEditor();
-  await press('button', 'Save');
+  await pressControl('button', 'Save');
   await enterText('Name', 'Desk sign');
-  await press('button', 'Save design');
+  await pressControl('button', 'Save design');
   await openExportSheet();
   return app;
 }
@@ -50,7 +50,7 @@ describe('a design that is not saved', () => {
 
   test('shows the triangle count and the size of the STL file that it writes', async () => {
     const { deliveries } = await openSheet();
-    await press('radio', /^STL/);
+    await pressControl('radio', /^STL/);
 
     await exportFile();
 
@@ -95,7 +95,7 @@ describe('the options', () => {
   test('the slicer is remembered after a restart', async () => {
     const { services } = await openSheet();
 
-    await press('radio', 'PrusaSlicer 2');
+    await pressControl('radio', 'PrusaSlicer 2');
 
     expect(new PrinterStore(services.keyValueStore).printer.slicer).toBe('prusaSlicer2');
   });
@@ -103,8 +103,8 @@ describe('the options', () => {
   test('STL in inches warns that slicers read millimetres', async () => {
     await openSheet();
 
-    await press('radio', /^STL/);
-    await press('radio', 'inch');
+    await pressControl('radio', /^STL/);
+    await pressControl('radio', 'inch');
 
     expect(screen.getByText('Slicers read STL as millimetres')).toBeOnTheScreen();
     expect(screen.getByText(/scale it to 2540%/)).toBeOnTheScreen();
@@ -113,7 +113,7 @@ describe('the options', () => {
   test('STL warns that an inlay will not show', async () => {
     await openSheet('Brick label');
 
-    await press('radio', /^STL/);
+    await pressControl('radio', /^STL/);
 
     expect(screen.getByText('The text will not show in STL')).toBeOnTheScreen();
   });
@@ -154,10 +154,10 @@ describe('a saved design', () => {
   test('shares an earlier export again', async () => {
     const { deliveries } = await openSheetOfSavedDesign();
     await exportFile();
-    await press('button', 'Close');
+    await pressControl('button', 'Close');
     await openExportSheet();
 
-    await press('button', 'Share Desk-sign.3mf again');
+    await pressControl('button', 'Share Desk-sign.3mf again');
 
     expect(deliveries).toHaveLength(2);
     expect(deliveries[1]).toEqual(deliveries[0]);
@@ -168,7 +168,7 @@ describe('a saved design', () => {
     await exportFile();
     jest.spyOn(services.fileStore, 'getFile').mockResolvedValue(null);
 
-    await press('button', 'Share Desk-sign.3mf again');
+    await pressControl('button', 'Share Desk-sign.3mf again');
 
     expect(screen.getByText('This file is no longer in your account')).toBeOnTheScreen();
   });
@@ -178,15 +178,15 @@ describe('the one-nozzle preview', () => {
   test('shows the model in the colours of the filament change', async () => {
     await openSheet();
 
-    await press('button', 'One-nozzle preview');
+    await pressControl('button', 'One-nozzle preview');
 
     expect(screen.getByLabelText('The model in the colours that one nozzle prints')).toBeOnTheScreen();
   });
 
   test('gives way to the formats when the sheet is opened again', async () => {
     await openSheet();
-    await press('button', 'One-nozzle preview');
-    await press('button', 'Close');
+    await pressControl('button', 'One-nozzle preview');
+    await pressControl('button', 'Close');
 
     await openExportSheet();
 

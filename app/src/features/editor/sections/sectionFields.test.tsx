@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { openEditor, press } from '../../../../../test/support/editorActions';
+import { openEditor, pressControl } from '../../../../../test/support/editorActions';
 import { SECTION_BY_FIELD } from './sectionFields';
 
 /** For each section, the button that reveals its controls, and edits that make each field applicable. */
@@ -52,7 +52,7 @@ function listEditableFields(document) {
 
 it.each(SECTIONS)('has a control for every field of the $id section', async ({ id, buttonName, patches }) => {
   const { document } = (await openEditor('Name plate')).stores.editor;
-  await press('button', buttonName);
+  await pressControl('button', buttonName);
 
   const editableFields = patches.flatMap((patch) => {
     act(() => document.update(patch));

@@ -40,7 +40,10 @@ export const SavingNotices = observer(function SavingNotices() {
         />
       )}
       {remoteChangeNotice && (
-        <Notice {...remoteChangeNotice} action={{ label: 'Got it', onPress: () => link.dismissRemoteChange() }} />
+        <Notice
+          {...remoteChangeNotice}
+          action={{ label: 'Got it', onPress: () => link.dismissRemoteChange() }}
+        />
       )}
       {document.designId !== null && <ConflictNotices designId={document.designId} />}
     </>

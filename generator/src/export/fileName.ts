@@ -17,8 +17,12 @@ const WINDOWS_DEVICE_NAME = /^(?:con|prn|aux|nul|com[\d¹²³]|lpt[\d¹²³])$/i
 
 /** Returns a name without an extension that is valid on every file system, in a URI and in an OBJ file. */
 export function createFileStem(title: string): string {
-  const words = title.normalize('NFC').replace(OMITTED_CHARACTERS, '').replace(SEPARATOR_RUNS, ' ').trim();
-  const stem = Array.from(words).slice(0, MAX_STEM_CODE_POINTS).join('').trim().replace(/ /g, '-');
+  const cleanTitle = title
+    .normalize('NFC')
+    .replace(OMITTED_CHARACTERS, '')
+    .replace(SEPARATOR_RUNS, ' ')
+    .trim();
+  const stem = Array.from(cleanTitle).slice(0, MAX_STEM_CODE_POINTS).join('').trim().replace(/ /g, '-');
   if (stem === '') return FALLBACK_STEM;
   return WINDOWS_DEVICE_NAME.test(stem) ? `${stem}-${FALLBACK_STEM}` : stem;
 }

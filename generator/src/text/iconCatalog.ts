@@ -212,8 +212,8 @@ export function searchIcons(query: string): IconGroup[] {
   return ICON_GROUPS.map((group) => ({
     name: group.name,
     icons: group.icons.filter(({ emoji, name, keywords }) => {
-      const words = ` ${emoji} ${name} ${keywords} ${group.name}`.toLowerCase();
-      return queryWords.every((queryWord) => words.includes(` ${queryWord}`));
+      const searchText = ` ${emoji} ${name} ${keywords} ${group.name}`.toLowerCase();
+      return queryWords.every((queryWord) => searchText.includes(` ${queryWord}`));
     }),
   })).filter((group) => group.icons.length > 0);
 }
